@@ -1,0 +1,18 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const [untransformedPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    untransformedPackages.replace('(?!(', '(?!(lucide-react-native|'),
+    ...otherIgnorePatterns,
+  ],
+  clearMocks: true,
+  testTimeout: 120_000,
+};

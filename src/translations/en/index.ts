@@ -1,0 +1,41 @@
+import { account } from './account';
+import { auth } from './auth';
+import { booking } from './booking';
+import { captain } from './captain';
+import { chat } from './chat';
+import { common } from './common';
+import { errors } from './errors';
+import { help } from './help';
+import { notifications } from './notifications';
+import { onboarding } from './onboarding';
+import { performance } from './performance';
+import { places } from './places';
+import { rating } from './rating';
+import { reports } from './reports';
+import { review } from './review';
+import { rides } from './rides';
+import { sos } from './sos';
+import { trip } from './trip';
+import { wallet } from './wallet';
+
+export const en = {
+  account,
+  auth,
+  booking,
+  captain,
+  chat,
+  common,
+  errors,
+  help,
+  notifications,
+  onboarding,
+  performance,
+  places,
+  rating,
+  reports,
+  review,
+  rides,
+  sos,
+  trip,
+  wallet,
+};

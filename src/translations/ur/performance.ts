@@ -1,0 +1,3 @@
+import type { performance as english } from '../en/performance';
+
+export const performance: typeof english = {};
