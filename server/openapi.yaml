@@ -1383,7 +1383,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Place' } }
         nextCursor: { type: string }
     ReversePlace:
-      description: `place` is absent when no known place is close enough to name.
+      description: The field `place` is absent when no known place is close enough to name.
       type: object
       properties:
         place: { $ref: '#/components/schemas/Place' }
@@ -1732,7 +1732,7 @@ components:
         balance: { type: integer }
         todayEarnings: { type: integer }
     AvailabilityInput:
-      description: `lat` and `lng` are required to go online.
+      description: The fields `lat` and `lng` are required to go online.
       type: object
       required: [online]
       properties:
