@@ -1,6 +1,7 @@
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { isolateLtr } from '../utils/text';
 import { en } from './en';
 import { ur } from './ur';
 
@@ -27,4 +28,4 @@ void i18n.use(initReactI18next).init({
 });
 
 // `{{plate, ltr}}` isolates a value, so that its parts keep their order inside an Urdu sentence.
-i18n.services.formatter?.add('ltr', (value: string) => `\u2066${value}\u2069`);
+i18n.services.formatter?.add('ltr', isolateLtr);

@@ -1,0 +1,102 @@
+import { addHours } from 'date-fns/addHours';
+import { millisecondsInDay } from 'date-fns/constants';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+
+import { i18n } from '../translations';
+
+/** An ISO 8601 string, epoch milliseconds or a Date. */
+type Instant = string | number | Date;
+
+/** Asia/Karachi has no daylight saving time. */
+const KARACHI_UTC_OFFSET_HOURS = 5;
+
+/** The calendar fields of `instant` in Asia/Karachi, whatever the phone's time zone. */
+export function getKarachiCalendar(instant: Instant) {
+  const shifted = addHours(instant, KARACHI_UTC_OFFSET_HOURS);
+  const epochDay = Math.floor(shifted.getTime() / millisecondsInDay);
+  return {
+    year: shifted.getUTCFullYear(),
+    monthIndex: shifted.getUTCMonth(),
+    day: shifted.getUTCDate(),
+    /** 0 is Sunday. */
+    weekday: shifted.getUTCDay(),
+    hour: shifted.getUTCHours(),
+    minute: shifted.getUTCMinutes(),
+    epochDay,
+    /** Weeks start on Monday, and epoch day 0 was a Thursday. */
+    epochWeek: Math.floor((epochDay + 3) / 7),
+  };
+}
+
+function getName(list: 'months' | 'weekdays' | 'shortWeekdays', index: number) {
+  return i18n.t(`common.${list}`, { returnObjects: true })[index] ?? '';
+}
+
+function getDayPeriod(hour: number) {
+  if (hour < 4) return 'night';
+  if (hour < 12) return 'morning';
+  if (hour < 16) return 'afternoon';
+  return hour < 20 ? 'evening' : 'lateEvening';
+}
+
+/** "9:44 am" */
+export function formatTime(instant: Instant) {
+  const { hour, minute } = getKarachiCalendar(instant);
+  const time = `${hour % 12 || 12}:${String(minute).padStart(2, '0')}`;
+  return i18n.t(`common.time.${getDayPeriod(hour)}`, { time });
+}
+
+/** "2 January", with the year unless it is the year of `now`. */
+export function formatDate(instant: Instant, now: Instant = Date.now()) {
+  const { year, monthIndex, day } = getKarachiCalendar(instant);
+  const date = `${day} ${getName('months', monthIndex)}`;
+  return year === getKarachiCalendar(now).year ? date : `${date} ${year}`;
+}
+
+export function formatWeekday(instant: Instant, length: 'long' | 'short' = 'long') {
+  return getName(
+    length === 'long' ? 'weekdays' : 'shortWeekdays',
+    getKarachiCalendar(instant).weekday,
+  );
+}
+
+/** "Today", "Yesterday", the weekday earlier in the same week, or else the date. */
+export function formatDay(instant: Instant, now: Instant = Date.now()) {
+  const calendar = getKarachiCalendar(instant);
+  const today = getKarachiCalendar(now);
+  const daysAgo = today.epochDay - calendar.epochDay;
+  if (daysAgo === 0) return i18n.t('common.time.today');
+  if (daysAgo === 1) return i18n.t('common.time.yesterday');
+  return daysAgo > 0 && calendar.epochWeek === today.epochWeek
+    ? formatWeekday(instant)
+    : formatDate(instant, now);
+}
+
+/** "Today, 9:44 am" */
+export function formatDateTime(instant: Instant, now: Instant = Date.now()) {
+  return i18n.t('common.time.dayAndTime', {
+    day: formatDay(instant, now),
+    time: formatTime(instant),
+  });
+}
+
+/** "This week", "Last week", or else the month and year. */
+export function formatWeek(instant: Instant, now: Instant = Date.now()) {
+  const { epochWeek, monthIndex, year } = getKarachiCalendar(instant);
+  const weeksAgo = getKarachiCalendar(now).epochWeek - epochWeek;
+  if (weeksAgo <= 0) return i18n.t('common.time.thisWeek');
+  return weeksAgo === 1
+    ? i18n.t('common.time.lastWeek')
+    : `${getName('months', monthIndex)} ${year}`;
+}
+
+/** "18 minutes ago", and the day and time after 24 hours. */
+export function formatTimeAgo(instant: Instant, now: Instant = Date.now()) {
+  const seconds = differenceInSeconds(now, instant);
+  if (seconds < 10) return i18n.t('common.time.justNow');
+  if (seconds < 60) return i18n.t('common.time.secondsAgo', { seconds });
+  if (seconds < 3600) return i18n.t('common.time.minutesAgo', { count: Math.floor(seconds / 60) });
+  if (seconds < 86_400)
+    return i18n.t('common.time.hoursAgo', { count: Math.floor(seconds / 3600) });
+  return formatDateTime(instant, now);
+}
