@@ -1,0 +1,39 @@
+import { useSyncExternalStore } from 'react';
+
+import { getServerNow } from '../store/serverClock';
+
+const TICK_INTERVAL_MS = 250;
+
+/** An ISO timestamp or milliseconds since the epoch, on the server's clock. */
+type Deadline = string | number | undefined;
+
+const tickListeners = new Set<() => void>();
+let tickTimer: ReturnType<typeof setInterval> | undefined;
+
+/** All countdowns share one timer, so that they change in the same render. */
+function subscribeToTicks(listener: () => void) {
+  tickListeners.add(listener);
+  tickTimer ??= setInterval(() => tickListeners.forEach((notify) => notify()), TICK_INTERVAL_MS);
+  return () => {
+    tickListeners.delete(listener);
+    if (tickListeners.size === 0) {
+      clearInterval(tickTimer);
+      tickTimer = undefined;
+    }
+  };
+}
+
+function getRemainingSeconds(deadline: Deadline): number {
+  const remainingMs = deadline === undefined ? 0 : new Date(deadline).getTime() - getServerNow();
+  return Math.max(0, Math.ceil(remainingMs / 1000));
+}
+
+/** Returns the whole seconds until `deadline`: 0 once it has passed, or if it is undefined. */
+export function useCountdown(deadline: Deadline): number {
+  return useSyncExternalStore(subscribeToTicks, () => getRemainingSeconds(deadline));
+}
+
+/** Like `useCountdown(deadline) > 0`, but re-renders only when the result changes. */
+export function useIsBefore(deadline: Deadline): boolean {
+  return useSyncExternalStore(subscribeToTicks, () => getRemainingSeconds(deadline) > 0);
+}

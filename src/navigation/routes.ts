@@ -1,0 +1,67 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Schemas } from '../api/types';
+
+export type TabParamList = {
+  Home: undefined;
+  MyRides: undefined;
+  Wallet: undefined;
+  Performance: undefined;
+  Help: undefined;
+  Reports: undefined;
+  Captains: undefined;
+  Bonuses: undefined;
+  Profile: undefined;
+};
+
+export type RootParamList = {
+  /** The bottom of the stack. It shows the tabs, or the screen of the current flow. */
+  Main: NavigatorScreenParams<TabParamList> | undefined;
+
+  // Sign-in
+  CodeEntry: undefined;
+
+  // Booking
+  PlaceSearch: { target: 'pickup' | 'dropoff' };
+  MapPin: { target: 'pickup' | 'dropoff' };
+  FarePreview: undefined;
+  SavedPlaces: undefined;
+
+  // Trip
+  Chat: { tripId: string };
+  CancelTrip: undefined;
+  Rate: { tripId: string };
+
+  // Wallet
+  Topup: undefined;
+  TopupStatus: { transactionId: string };
+
+  // Account
+  Onboarding: undefined;
+  EditName: undefined;
+  Privacy: undefined;
+
+  // History and support
+  TripHistory: undefined;
+  TripDetail: { tripId: string };
+  HelpCenter: undefined;
+  ReportForm: { tripId?: string; category?: Schemas['ReportCategory'] } | undefined;
+  MyReports: undefined;
+  ReportThread: { reportId: string };
+
+  // Emergency
+  Sos: { tripId: string };
+
+  // Reviewer
+  ReviewCase: { reportId: string };
+  ReviewCaptain: { captainId: string };
+  BonusForm: { bonus?: Schemas['Bonus'] } | undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;
+
+export type RootNavigation = NativeStackNavigationProp<RootParamList>;
