@@ -10,7 +10,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    untransformedPackages.replace('(?!(', '(?!(lucide-react-native|'),
+    untransformedPackages.replace('(?!(', '(?!(@gorhom|lucide-react-native|'),
     ...otherIgnorePatterns,
   ],
   clearMocks: true,

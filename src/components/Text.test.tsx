@@ -1,0 +1,19 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { useSettingsStore } from '../store/settingsStore';
+import { fonts } from '../themes';
+import { Text } from './Text';
+
+it('uses the Urdu font for Urdu letters in the English layout', () => {
+  render(<Text>ثنا ملک</Text>);
+
+  expect(screen.getByText('ثنا ملک')).toHaveStyle({ fontFamily: fonts.urduMedium });
+});
+
+it('keeps a phone number left-to-right in the Urdu layout', () => {
+  useSettingsStore.setState({ language: 'ur' });
+
+  render(<Text variant="figure">0300 1234567</Text>);
+
+  expect(screen.getByText('\u20660300 1234567\u2069')).toHaveStyle({ fontFamily: fonts.mono });
+});
