@@ -1,3 +1,47 @@
 import type { auth as english } from '../en/auth';
 
-export const auth: typeof english = {};
+export const auth: typeof english = {
+  switchLanguage: 'زبان انگریزی کریں',
+  signIn: {
+    title: 'خواتین کی سواری،\nخواتین کے ساتھ',
+    subtitle: 'کوڈ حاصل کرنے کے لیے اپنا موبائل نمبر لکھیں۔',
+    phone: 'موبائل نمبر',
+    channel: 'کوڈ کس طرح بھیجیں',
+    submit: 'کوڈ بھیجیں',
+    needHelp: 'مدد چاہیے؟ ہم دن رات حاضر ہیں۔',
+    moreHelp: 'مزید مدد',
+  },
+  channels: { sms: 'ایس ایم ایس', whatsapp: 'واٹس ایپ' },
+  code: {
+    title: 'اپنا کوڈ لکھیں',
+    sent: 'ہم نے {{phone, ltr}} پر {{channel}} سے 6 ہندسوں کا کوڈ بھیجا ہے۔',
+    notSent: 'نمبر {{phone, ltr}} پر ابھی کوڈ نہیں گیا۔',
+    label: '6 ہندسوں کا کوڈ',
+    incomplete: 'پورے 6 ہندسے لکھیں۔',
+    submit: 'تصدیق کریں',
+    changeNumber: 'نمبر بدلیں',
+    notReceived: 'کوڈ نہیں ملا؟',
+    resendIn: 'نیا کوڈ آپ {{countdown}} بعد منگوا سکتی ہیں',
+    resend: '{{channel}} سے دوبارہ بھیجیں',
+    resent: 'ہم نے نیا کوڈ بھیج دیا ہے۔',
+    sendFailedTitle: 'ہم آپ کا کوڈ نہیں بھیج سکے',
+    sendFailed: 'مسئلہ ہماری طرف ہے۔ وقت پورا ہونے پر نیا کوڈ منگوائیں۔',
+    lockedTitle: 'کئی بار غلط کوڈ لکھا گیا',
+    locked: 'کوڈ لکھنا 10 منٹ کے لیے بند ہے۔ {{countdown}} بعد دوبارہ کوشش کریں۔',
+    warning: 'یہ کوڈ کسی کو نہ بتائیں۔ سہیلی آپ سے یہ کبھی نہیں پوچھے گی۔',
+  },
+  role: {
+    title: 'سہیلی میں خوش آمدید',
+    subtitle: 'آپ کیسے شروع کرنا چاہیں گی؟',
+    passenger: 'مسافر',
+    passengerDetail: 'خاتون کیپٹن کے ساتھ سفر کریں',
+    captain: 'کیپٹن',
+    captainDetail: 'اپنی کار یا رکشے سے کمائیں',
+    name: 'آپ کا نام',
+    nameHint: 'یہ نام آپ کی ہم سفر خاتون کو نظر آئے گا۔',
+    nameRequired: 'اپنا نام لکھیں۔',
+    declaration: 'میں تصدیق کرتی ہوں کہ میں خاتون ہوں',
+    declarationRequired: 'سہیلی صرف خواتین کے لیے ہے۔ آگے بڑھنے کے لیے تصدیق کریں۔',
+    otherNumber: 'دوسرا نمبر استعمال کریں',
+  },
+};
