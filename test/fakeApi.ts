@@ -86,7 +86,12 @@ export const fakeApi = {
     routes.unshift({ method, template, handler: handler as Route['handler'] });
   },
 
-  fail<M extends Method>(method: M, template: PathFor<M>, code: ApiErrorCode, fields?: ErrorFields) {
+  fail<M extends Method>(
+    method: M,
+    template: PathFor<M>,
+    code: ApiErrorCode,
+    fields?: ErrorFields,
+  ) {
     routes.unshift({
       method,
       template,

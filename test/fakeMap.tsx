@@ -32,8 +32,8 @@ export function createFakeMap() {
     downloadOfflineTiles: jest.fn(async (_center: Coordinates) => {}),
     getCamera: () => getProps().camera,
     dragTo(center: Coordinates) {
-      getProps().onDragStart?.();
-      getProps().onDragEnd?.(center);
+      getProps().onDragStart();
+      getProps().onDragEnd(center);
     },
     failToLoad: () => getProps().onLoadError(),
   };

@@ -3,23 +3,20 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 export type Coordinates = { lat: number; lng: number };
 
 /** Distances in points from the edges of the map view. */
-export type MapPadding = { top: number; bottom: number; horizontal: number };
+export type MapPadding = { top: number; bottom: number };
 
-/** The camera moves when this value changes; in between, the user's gestures are kept. */
-export type MapCamera =
-  | { type: 'center'; center: Coordinates; zoom: number }
-  | { type: 'fit'; points: readonly Coordinates[] };
+export type MapCamera = { center: Coordinates; zoom: number };
 
 export type MapViewProps = {
-  /** Compared by identity, so pass a memoized value. */
-  camera: MapCamera;
-  /** The area that controls and sheets cover. The camera frames the remainder. */
+  /** The map moves when this object changes. Null leaves it where the user dragged it. */
+  camera: MapCamera | null;
+  /** The area that controls and sheets cover. The camera's center is that of the remainder. */
   padding: MapPadding;
+  animationDurationMs: number;
   isInteractive: boolean;
-  isAnimated: boolean;
-  onDragStart?: () => void;
-  /** Receives the center of the padded area after a gesture, never after a camera change. */
-  onDragEnd?: (center: Coordinates) => void;
+  onDragStart: () => void;
+  /** Receives the camera's center after a gesture, never after a change of `camera`. */
+  onDragEnd: (center: Coordinates) => void;
   onLoadError: () => void;
   /** `Marker` and `Line` elements. */
   children?: ReactNode;
@@ -38,6 +35,9 @@ export type MapLineProps = {
   width: number;
   isDotted: boolean;
 };
+
+/** Dash and gap lengths in line widths. With round caps, a dash this short is a dot. */
+export const DOTTED_LINE_PATTERN = [0.1, 2.2];
 
 export type MapAdapter = {
   /** Fills its parent. */

@@ -6,6 +6,7 @@ import { chat } from './chat';
 import { common } from './common';
 import { errors } from './errors';
 import { help } from './help';
+import { map } from './map';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { performance } from './performance';
@@ -27,6 +28,7 @@ export const ur = {
   common,
   errors,
   help,
+  map,
   notifications,
   onboarding,
   performance,
