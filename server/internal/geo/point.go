@@ -28,13 +28,13 @@ type Direction string
 // The compass points, clockwise from north.
 const (
 	North     Direction = "north"
-	NorthEast Direction = "northeast"
+	NorthEast Direction = "north_east"
 	East      Direction = "east"
-	SouthEast Direction = "southeast"
+	SouthEast Direction = "south_east"
 	South     Direction = "south"
-	SouthWest Direction = "southwest"
+	SouthWest Direction = "south_west"
 	West      Direction = "west"
-	NorthWest Direction = "northwest"
+	NorthWest Direction = "north_west"
 )
 
 var directions = [...]Direction{North, NorthEast, East, SouthEast, South, SouthWest, West, NorthWest}

@@ -1,0 +1,90 @@
+package places
+
+import (
+	"slices"
+	"strings"
+)
+
+// textIndex is an inverted index from words to the names that contain them.
+type textIndex struct {
+	terms   []term
+	termIDs map[string]int32
+	// postings holds, for each term, the ids of the labels that contain it.
+	postings [][]int32
+	labels   []label
+	// contexts holds, for each pair of category and region, the ids of the terms
+	// that a query may add to a name, as in "Saddar Karachi".
+	contexts [][]int32
+}
+
+// label is one name or alias of a place.
+type label struct {
+	placeID   int32
+	contextID int32
+	termIDs   []int32
+}
+
+type contextKey struct {
+	category Category
+	region   string
+}
+
+func newTextIndex(places []Place, urduRegions map[string]string) *textIndex {
+	text := &textIndex{termIDs: map[string]int32{}}
+	contextIDs := map[contextKey]int32{}
+	for placeID, place := range places {
+		key := contextKey{place.Category, place.Region}
+		if _, found := contextIDs[key]; !found {
+			contextIDs[key] = int32(len(text.contexts))
+			phrases := []string{
+				categoryKeywords[place.Category], place.Region, urduRegions[place.Region],
+				countryName.English, countryName.Urdu,
+			}
+			text.contexts = append(text.contexts, text.addTerms(splitWords(strings.Join(phrases, " "))))
+		}
+		for _, words := range listLabels(place) {
+			text.addLabel(label{placeID: int32(placeID), contextID: contextIDs[key], termIDs: text.addTerms(words)})
+		}
+	}
+	return text
+}
+
+// listLabels returns the words of each distinct name of place. Each name also
+// appears as one word, because people write both "Johar Town" and "Johartown".
+func listLabels(place Place) [][]string {
+	var labels [][]string
+	for _, name := range append([]string{place.Name.English, place.Name.Urdu}, place.Aliases...) {
+		words := splitWords(name)
+		if len(words) == 0 {
+			continue
+		}
+		for _, candidate := range [][]string{words, {strings.Join(words, "")}} {
+			if !slices.ContainsFunc(labels, func(other []string) bool { return slices.Equal(other, candidate) }) {
+				labels = append(labels, candidate)
+			}
+		}
+	}
+	return labels
+}
+
+func (t *textIndex) addTerms(words []string) []int32 {
+	termIDs := make([]int32, len(words))
+	for index, word := range words {
+		termID, found := t.termIDs[word]
+		if !found {
+			termID = int32(len(t.terms))
+			t.termIDs[word] = termID
+			t.terms = append(t.terms, newTerm(word))
+			t.postings = append(t.postings, nil)
+		}
+		termIDs[index] = termID
+	}
+	return termIDs
+}
+
+func (t *textIndex) addLabel(entry label) {
+	for _, termID := range entry.termIDs {
+		t.postings[termID] = append(t.postings[termID], int32(len(t.labels)))
+	}
+	t.labels = append(t.labels, entry)
+}
