@@ -5,6 +5,8 @@ const [untransformedPackages, ...otherIgnorePatterns] = expoPreset.transformIgno
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
+  // Metro bundles the sheet's source too; the worklets of its CommonJS build capture whole modules.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

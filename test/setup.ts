@@ -11,6 +11,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// The test renderer has no native view tags, and a sheet warns when its scroll view lacks one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

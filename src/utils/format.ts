@@ -51,3 +51,8 @@ export function formatCountdown(remainingS: number) {
 export function formatPhone(phone: string) {
   return phone.replace(/^\+92(3\d{2})(\d{7})$/, '0$1 $2');
 }
+
+/** The short form of a trip id that a user can quote to support, such as "T-3F2A9C1B". */
+export function formatTripReference(tripId: string) {
+  return `T-${tripId.slice(0, 8).toUpperCase()}`;
+}
