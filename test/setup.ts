@@ -13,6 +13,7 @@ jest.mock(
 );
 // The test renderer has no native view tags, and a sheet warns when its scroll view lacks one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

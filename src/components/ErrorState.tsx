@@ -1,11 +1,12 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '../api/errorMessage';
 import { EmptyState } from './EmptyState';
 
 type ErrorStateProps = { error: unknown; onRetry: () => void; isRetrying?: boolean };
 
-export function ErrorState({ onRetry, isRetrying }: ErrorStateProps) {
+export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
   const { t } = useTranslation();
 
   return (
@@ -13,7 +14,7 @@ export function ErrorState({ onRetry, isRetrying }: ErrorStateProps) {
       icon={CloudAlert}
       tone="failed"
       title={t('common.loadFailed')}
-      message={t('common.offlineMessage')}
+      message={getErrorMessage(error)}
       action={{ label: t('common.retry'), onPress: onRetry, pending: isRetrying }}
     />
   );

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { ServerState, User } from '../api/types';
 import { createPersistedStore, matchShape } from './createStore';
+import { followTrip } from './followedTripStore';
 
 const captainShape = z.object({ name: z.string(), vehicle: z.object({ plate: z.string() }) });
 
@@ -37,6 +38,9 @@ export function getServerState(): ServerState | undefined {
 /** Unchanged parts keep their identity, so that their subscribers do not re-render. */
 export function setServerState(state: ServerState) {
   useServerStateStore.setState({ state: replaceEqualDeep(getServerState(), state) });
+  if (state.trip) {
+    followTrip(state.trip.id);
+  }
 }
 
 /**

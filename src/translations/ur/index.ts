@@ -15,6 +15,7 @@ import { rating } from './rating';
 import { reports } from './reports';
 import { review } from './review';
 import { rides } from './rides';
+import { shell } from './shell';
 import { sos } from './sos';
 import { trip } from './trip';
 import { wallet } from './wallet';
@@ -37,6 +38,7 @@ export const ur = {
   reports,
   review,
   rides,
+  shell,
   sos,
   trip,
   wallet,

@@ -1,0 +1,35 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { setApiUrl } from '../api/client';
+import type { PlatformAdapters } from '../services/adapters';
+import { hydrateStores } from '../store/createStore';
+import { persistSession, restoreSession } from '../store/sessionStore';
+import { useSettingsStore } from '../store/settingsStore';
+
+function subscribeToForeground(listener: (isForeground: boolean) => void) {
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  return () => subscription.remove();
+}
+
+/** Connects the data layer to the phone and loads stored data. Returns true once it is loaded. */
+export function useStartup({ network, secureStorage }: PlatformAdapters, apiUrl: string): boolean {
+  const [isStarted, setIsStarted] = useState(false);
+
+  useEffect(() => {
+    setApiUrl(apiUrl);
+    onlineManager.setEventListener(network.subscribe);
+    focusManager.setEventListener(subscribeToForeground);
+    void Promise.all([hydrateStores(), useSettingsStore.persist.rehydrate()])
+      .then(() => restoreSession(secureStorage))
+      .then(() => setIsStarted(true));
+  }, [network, secureStorage, apiUrl]);
+
+  useEffect(
+    () => (isStarted ? persistSession(secureStorage) : undefined),
+    [isStarted, secureStorage],
+  );
+
+  return isStarted;
+}

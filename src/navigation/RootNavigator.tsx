@@ -1,0 +1,67 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useFollowedTripStore } from '../store/followedTripStore';
+import { useIsRtl } from '../store/settingsStore';
+import { colors } from '../themes';
+import { MainScreen } from './MainScreen';
+import { navigationRef } from './navigationRef';
+import type { RootParamList } from './routes';
+import { useFlow } from './useFlow';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.background },
+};
+
+export function RootNavigator({ onReady }: { onReady?: () => void }) {
+  const flow = useFlow();
+  const tripId = useFollowedTripStore((followed) => followed.tripId);
+  const direction = useIsRtl() ? 'rtl' : 'ltr';
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Main" component={MainScreen} />
+
+        {/* These screens close when the flow changes. */}
+        <Stack.Group navigationKey={flow}>
+          {null}
+
+          {/* Sign-in */}
+
+          {/* Booking */}
+
+          {/* Trip */}
+
+          {/* Wallet */}
+
+          {/* Account */}
+
+          {/* History */}
+
+          {/* Reviewer */}
+        </Stack.Group>
+
+        {/* These screens stay open when a trip ends, and close when a new one starts. */}
+        <Stack.Group navigationKey={tripId}>
+          {null}
+
+          {/* Chat */}
+
+          {/* Support */}
+
+          {/* Emergency */}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

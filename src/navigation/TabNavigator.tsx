@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+
+import type { Role } from '../api/types';
+import { useUser } from '../store/serverStateStore';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+type TabScreens = Partial<Record<keyof TabParamList, ComponentType>>;
+
+/** In tab bar order. */
+const TABS_BY_ROLE: Record<Role, TabScreens> = {
+  passenger: {
+    // Home, MyRides, Help, Profile
+  },
+  captain: {
+    // Home, Wallet, Performance, Help, Profile
+  },
+  reviewer: {
+    // Reports, Captains, Bonuses, Profile
+  },
+};
+
+export function TabNavigator() {
+  const { activeRole = 'passenger' } = useUser();
+  const tabs = Object.entries(TABS_BY_ROLE[activeRole]);
+
+  if (tabs.length === 0) {
+    return null;
+  }
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {tabs.map(([name, component]) => (
+        <Tab.Screen key={name} name={name as keyof TabParamList} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
