@@ -19,7 +19,7 @@ paths:
       summary: Reports that the process is running.
       security: []
       responses:
-        '204': { description: Done }
+        '200': { description: OK }
         default: { $ref: '#/components/responses/Error' }
   /readyz:
     get:
@@ -27,7 +27,7 @@ paths:
       summary: Reports that the instance can serve traffic.
       security: []
       responses:
-        '204': { description: Done }
+        '200': { description: OK }
         default: { $ref: '#/components/responses/Error' }
   /config:
     get:
@@ -1284,7 +1284,7 @@ components:
         roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
         # Absent until she has completed role choice.
         activeRole: { $ref: '#/components/schemas/Role' }
-        # Present only while the account is suspended.
+        # Present only while the account is suspended, and empty if the reason was erased.
         suspensionReason: { type: string }
         createdAt: { type: string, format: date-time }
     UserInput:

@@ -1,0 +1,68 @@
+// Command saheli is the production server and its maintenance commands.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"saheli/server/internal/config"
+	"saheli/server/internal/database"
+)
+
+const usage = `usage: saheli COMMAND
+
+  serve                  apply pending migrations, then serve the API
+  migrate                apply pending migrations
+  grant-reviewer PHONE   give the reviewer role to the account of PHONE
+  import-places FILE     add the places of a GeoNames or CSV file`
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runCommand(ctx, os.Args[1:])
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(ctx context.Context, arguments []string) error {
+	switch {
+	case len(arguments) == 1 && arguments[0] == "serve":
+		return runServer(ctx)
+	case len(arguments) == 1 && arguments[0] == "migrate":
+		return runMigrations(ctx)
+	default:
+		return errors.New(usage)
+	}
+}
+
+func runMigrations(ctx context.Context) error {
+	settings, err := env.ParseAs[config.Database]()
+	if err != nil {
+		return err
+	}
+	return database.Migrate(ctx, settings.URL)
+}
+
+// runWithDatabase runs a maintenance command, which needs only DATABASE_URL.
+func runWithDatabase(ctx context.Context, command func(db *gorm.DB) error) error {
+	settings, err := env.ParseAs[config.Database]()
+	if err != nil {
+		return err
+	}
+	db, err := database.Open(settings, clockwork.NewRealClock(), slog.Default())
+	if err != nil {
+		return fmt.Errorf("open database: %w", err)
+	}
+	return errors.Join(command(db.WithContext(ctx)), database.Close(db))
+}

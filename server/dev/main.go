@@ -1,0 +1,84 @@
+// Command dev is the development server: the real API with fakes, test logins and a simulator.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"maps"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+
+	"saheli/server/internal/app"
+	"saheli/server/internal/config"
+	"saheli/server/internal/database"
+	"saheli/server/test/fixture"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runServer(ctx)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runServer(ctx context.Context) error {
+	settings, err := loadSettings()
+	if err != nil {
+		return err
+	}
+	if err := createDatabaseIfMissing(ctx, settings.Database.URL); err != nil {
+		return err
+	}
+	if err := database.Migrate(ctx, settings.Database.URL); err != nil {
+		return err
+	}
+	clock := newAdjustableClock()
+	// The server's own log shows only problems, so that sign-in codes stand out.
+	log := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
+	db, err := database.Open(settings.Database, clock, log)
+	if err != nil {
+		return fmt.Errorf("open database: %w", err)
+	}
+	defer database.Close(db)
+
+	routes := &devRoutes{clock: clock, sms: fixture.NewSMSSender(), notifier: &recordingNotifier{}}
+	routes.app, err = app.New(settings, app.Dependencies{
+		DB:                db,
+		Clock:             clock,
+		Log:               log,
+		SMS:               loggingSender{routes.sms},
+		NewNotifier:       routes.notifier.connectBus,
+		ExtendRouter:      routes.register,
+		CheckSocketOrigin: isLocalRequest,
+	})
+	if err != nil {
+		return err
+	}
+	if err := seedOnce(db.WithContext(ctx)); err != nil {
+		return fmt.Errorf("seed database: %w", err)
+	}
+
+	listener, err := net.Listen("tcp", settings.HTTPAddr)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
+	}
+	slog.Info("server is ready", "url", "http://"+listener.Addr().String())
+	return routes.app.Serve(ctx, listener)
+}
+
+func loadSettings() (config.Config, error) {
+	environment := fixture.BuildEnvironment()
+	if address := os.Getenv("HTTP_ADDR"); address != "" {
+		environment["PUBLIC_URL"] = "http://" + address
+	}
+	maps.Copy(environment, env.ToMap(os.Environ()))
+	return config.Load(environment)
+}

@@ -1,0 +1,74 @@
+// Package app wires the services together for the entry points and the tests.
+package app
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"sync/atomic"
+
+	"github.com/gin-gonic/gin"
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"saheli/server/internal/account"
+	"saheli/server/internal/auth"
+	"saheli/server/internal/config"
+	"saheli/server/internal/httpapi"
+	"saheli/server/internal/realtime"
+	"saheli/server/internal/sms"
+)
+
+// Dependencies holds what differs between production, development and tests.
+type Dependencies struct {
+	DB          *gorm.DB
+	Clock       clockwork.Clock
+	Log         *slog.Logger
+	SMS         sms.Sender
+	NewNotifier func(bus *realtime.Bus) realtime.Notifier
+
+	// ExtendRouter and CheckSocketOrigin are nil unless a browser calls the API.
+	ExtendRouter      func(engine *gin.Engine)
+	CheckSocketOrigin func(request *http.Request) bool
+}
+
+// App is one server instance.
+type App struct {
+	Handler  http.Handler
+	Services *httpapi.Handlers
+
+	hub *realtime.Hub
+	bus *realtime.Bus
+}
+
+// New wires an instance. Nothing runs until Serve or RunWorkers.
+func New(settings config.Config, dependencies Dependencies) (*App, error) {
+	db, clock, log := dependencies.DB, dependencies.Clock, dependencies.Log
+	hub := realtime.NewHub()
+	bus := realtime.NewBus(db, hub, log)
+
+	accounts := &account.Service{DB: db, Clock: clock, Events: bus, IdentifierKey: []byte(settings.IdentifierKey)}
+
+	authService := &auth.Service{
+		DB: db, Clock: clock, Log: log, Events: bus, Hub: hub, Accounts: accounts,
+		SMS: dependencies.SMS, HashLimiter: auth.NewHashLimiter(), TokenSecret: []byte(settings.TokenSecret),
+	}
+
+	handlers := &httpapi.Handlers{
+		Config: settings, DB: db, Log: log, IsDraining: new(atomic.Bool),
+		Socket: &realtime.Endpoint{
+			Hub: hub, Clock: clock, Log: log,
+			CheckOrigin: dependencies.CheckSocketOrigin,
+			Identify:    authService.IdentifySocket,
+		},
+
+		Accounts: accounts,
+
+		Auth: authService,
+	}
+	router, err := httpapi.NewRouter(handlers, dependencies.ExtendRouter)
+	if err != nil {
+		return nil, fmt.Errorf("create router: %w", err)
+	}
+	return &App{Handler: router, Services: handlers, hub: hub, bus: bus}, nil
+}

@@ -1,0 +1,16 @@
+package app
+
+import (
+	"time"
+
+	"saheli/server/internal/jobs"
+)
+
+// ListJobs returns the periodic work of an instance.
+func (a *App) ListJobs() []jobs.Job {
+	services := a.Services
+	return []jobs.Job{
+		{Name: "close revoked sockets", Interval: time.Minute, Run: services.Auth.CloseRevokedSockets},
+		{Name: "delete expired sessions", Interval: time.Hour, Run: services.Auth.DeleteExpired},
+	}
+}

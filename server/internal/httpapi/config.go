@@ -1,0 +1,40 @@
+package httpapi
+
+import (
+	"context"
+
+	"saheli/server/internal/apigen"
+	"saheli/server/internal/fare"
+)
+
+func (h *Handlers) GetConfig(context.Context, apigen.GetConfigRequestObject) (apigen.GetConfigResponseObject, error) {
+	rates := h.Config.Rates
+	return apigen.GetConfig200JSONResponse{
+		HelplinePhone: h.Config.HelplinePhone,
+		WhatsappPhone: h.Config.WhatsappPhone,
+		Channels:      h.Auth.SMS.Channels(),
+		FareRates: apigen.FareRates{
+			Car:      newFareRate(rates, 100, rates.CarMinimum),
+			Rickshaw: newFareRate(rates, rates.RickshawPercent, rates.RickshawMinimum),
+		},
+		CommissionPercent: rates.CommissionPercent,
+		DetourFactor:      h.Config.RouteModel.DetourFactor,
+		SpeedKmh:          h.Config.RouteModel.SpeedKmh,
+		MinimumCaptainAge: h.Config.MinimumCaptainAge,
+		MinimumBalance:    h.Config.MinimumBalance,
+
+		WalletProviders: []apigen.WalletProvider{},
+		MinimumTopup:    100,
+		MaximumTopup:    25_000,
+
+		MatchRadiusM:     5000,
+		OfferDurationS:   30,
+		RequestDurationS: 180,
+		NoShowWaitS:      300,
+	}, nil
+}
+
+func newFareRate(rates fare.Rates, percent, minimum int) apigen.FareRate {
+	scale := func(amount int) float64 { return float64(amount*percent) / 100 }
+	return apigen.FareRate{Base: scale(rates.Base), PerKm: scale(rates.PerKm), PerMinute: scale(rates.PerMinute), Minimum: minimum}
+}

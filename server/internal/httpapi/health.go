@@ -1,0 +1,22 @@
+package httpapi
+
+import (
+	"context"
+
+	"saheli/server/internal/apigen"
+	"saheli/server/internal/apperror"
+)
+
+func (h *Handlers) GetHealth(context.Context, apigen.GetHealthRequestObject) (apigen.GetHealthResponseObject, error) {
+	return apigen.GetHealth200Response{}, nil
+}
+
+func (h *Handlers) GetReadiness(ctx context.Context, _ apigen.GetReadinessRequestObject) (apigen.GetReadinessResponseObject, error) {
+	if h.IsDraining.Load() {
+		return nil, apperror.ErrUnavailable.WithMessage("instance is shutting down")
+	}
+	if h.DB.WithContext(ctx).Exec("SELECT 1").Error != nil {
+		return nil, apperror.ErrUnavailable.WithMessage("database is unreachable")
+	}
+	return apigen.GetReadiness200Response{}, nil
+}

@@ -1,0 +1,81 @@
+// Package httpapi serves openapi.yaml with Gin. Handlers only connect a request
+// to a domain service; the rules live in the services.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"sync/atomic"
+
+	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
+
+	"saheli/server/internal/account"
+	"saheli/server/internal/apigen"
+	"saheli/server/internal/apperror"
+	"saheli/server/internal/auth"
+	"saheli/server/internal/config"
+)
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// Handlers implements the operations of openapi.yaml.
+type Handlers struct {
+	apigen.StrictServerInterface
+
+	Config     config.Config
+	DB         *gorm.DB
+	Log        *slog.Logger
+	IsDraining *atomic.Bool
+	Socket     http.Handler
+
+	Accounts *account.Service
+
+	Auth *auth.Service
+}
+
+// NewRouter returns the API's routes. extendRouter, if not nil, can add
+// middleware that runs before the API's own, and routes outside the contract.
+func NewRouter(handlers *Handlers, extendRouter func(*gin.Engine)) (*gin.Engine, error) {
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, err
+	}
+	engine := gin.New()
+	engine.ContextWithFallback = true
+	engine.RedirectTrailingSlash = false
+	if err := engine.SetTrustedProxies(handlers.Config.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	engine.Use(logRequests(handlers.Log), recoverPanics())
+	if extendRouter != nil {
+		extendRouter(engine)
+	}
+	engine.NoRoute(func(c *gin.Context) { WriteError(c, apperror.ErrNotFound) })
+
+	api := engine.Group("", newGuard(handlers.Auth, operations).admitRequest)
+	registerGeneratedRoutes(api, handlers)
+	registerPlainRoutes(api, handlers)
+	return engine, nil
+}
+
+func registerGeneratedRoutes(api gin.IRouter, handlers *Handlers) {
+	// A binding error can quote the submitted value, so its text is dropped.
+	writeBindingError := func(c *gin.Context, _ error) { WriteError(c, apperror.ErrInvalidInput) }
+	strictHandler := apigen.NewStrictHandlerWithOptions(handlers, nil, apigen.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  writeBindingError,
+		HandlerErrorFunc:         WriteError,
+		ResponseErrorHandlerFunc: WriteError,
+	})
+	apigen.RegisterHandlersWithOptions(api, strictHandler, apigen.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { writeBindingError(c, err) },
+	})
+}
+
+// registerPlainRoutes registers the operations tagged plain, which validate their own input.
+func registerPlainRoutes(api gin.IRouter, handlers *Handlers) {
+	api.GET("/ws", gin.WrapH(handlers.Socket))
+}

@@ -1,0 +1,55 @@
+package realtime
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgxlisten"
+)
+
+const listenReconnectDelay = 500 * time.Millisecond
+
+// RunListener delivers the events of other instances until ctx ends.
+func (b *Bus) RunListener(ctx context.Context, databaseURL string) {
+	listener := pgxlisten.Listener{
+		Connect:        func(ctx context.Context) (*pgx.Conn, error) { return pgx.Connect(ctx, databaseURL) },
+		ReconnectDelay: listenReconnectDelay,
+		LogError: func(ctx context.Context, err error) {
+			if ctx.Err() == nil {
+				b.log.Error("listening for events failed", "error", err)
+			}
+		},
+	}
+	listener.Handle(notifyChannel, notificationHandler{bus: b})
+	// Listen returns only when ctx ends.
+	_ = listener.Listen(ctx)
+}
+
+type notificationHandler struct {
+	bus *Bus
+}
+
+func (h notificationHandler) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
+	var received batch
+	if err := json.Unmarshal([]byte(notification.Payload), &received); err != nil {
+		return fmt.Errorf("decode batch: %w", err)
+	}
+	if received.InstanceID == h.bus.instanceID {
+		return nil
+	}
+	for _, message := range received.Envelopes {
+		h.bus.hub.deliver(message)
+	}
+	return nil
+}
+
+// HandleBacklog runs after each connection. Events sent before it were lost, so clients refetch.
+func (h notificationHandler) HandleBacklog(context.Context, string, *pgx.Conn) error {
+	frame := encodeEvent(stateStaleEvent)
+	h.bus.hub.forEachConnection(func(c *connection) { c.enqueue(frame) })
+	return nil
+}
