@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import type { components } from '../../api/schema.gen';
+import type { Schemas } from '../../api/types';
 import { colors } from '../../themes';
 
-export type VehicleType = components['schemas']['VehicleType'];
+export type VehicleType = Schemas['VehicleType'];
 
 export const PICKUP_DOT_SIZE = 44;
 
