@@ -22,10 +22,11 @@ CREATE TABLE reports (
     created_at       timestamptz NOT NULL,
     taken_at         timestamptz,
     closed_at        timestamptz,
-    escalated_at     timestamptz
+    -- When the on-call number is next texted. It is null once the text is sent or the SOS is taken.
+    escalate_at      timestamptz
 );
-CREATE UNIQUE INDEX reports_one_unclosed_sos_per_trip ON reports (trip_id, user_id)
-    WHERE source = 'sos' AND status <> 'closed';
+CREATE UNIQUE INDEX reports_one_sos_per_trip ON reports (trip_id, user_id) WHERE source = 'sos';
+CREATE INDEX reports_awaiting_escalation ON reports (escalate_at) WHERE escalate_at IS NOT NULL;
 CREATE INDEX reports_queue ON reports (status, priority, created_at, id);
 CREATE INDEX reports_by_user ON reports (user_id, created_at, id);
 CREATE INDEX reports_by_other_user ON reports (other_user_id) WHERE other_user_id IS NOT NULL;
@@ -33,16 +34,19 @@ CREATE INDEX reports_by_trip ON reports (trip_id) WHERE trip_id IS NOT NULL;
 
 CREATE TABLE report_replies (
     id           uuid PRIMARY KEY,
+    number       bigint GENERATED ALWAYS AS IDENTITY,
     report_id    uuid NOT NULL REFERENCES reports,
     author_id    uuid NOT NULL REFERENCES users,
     from_support boolean NOT NULL,
     body         text NOT NULL,
     created_at   timestamptz NOT NULL
 );
-CREATE INDEX report_replies_by_report ON report_replies (report_id, created_at);
+CREATE INDEX report_replies_by_report ON report_replies (report_id, number);
+CREATE INDEX report_replies_by_author ON report_replies (author_id);
 
 CREATE TABLE audit_entries (
     id          uuid PRIMARY KEY,
+    number      bigint GENERATED ALWAYS AS IDENTITY,
     reviewer_id uuid NOT NULL REFERENCES users,
     action      text NOT NULL,
     report_id   uuid REFERENCES reports,
@@ -51,5 +55,5 @@ CREATE TABLE audit_entries (
     amount      integer,
     created_at  timestamptz NOT NULL
 );
-CREATE INDEX audit_entries_by_report ON audit_entries (report_id, created_at) WHERE report_id IS NOT NULL;
-CREATE INDEX audit_entries_by_subject ON audit_entries (subject_id, created_at) WHERE subject_id IS NOT NULL;
+CREATE INDEX audit_entries_by_report ON audit_entries (report_id, number) WHERE report_id IS NOT NULL;
+CREATE INDEX audit_entries_by_subject ON audit_entries (subject_id, number) WHERE subject_id IS NOT NULL;

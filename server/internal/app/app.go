@@ -17,6 +17,7 @@ import (
 	"saheli/server/internal/httpapi"
 	"saheli/server/internal/realtime"
 	"saheli/server/internal/sms"
+	"saheli/server/internal/support"
 )
 
 // Dependencies holds what differs between production, development and tests.
@@ -46,6 +47,11 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	db, clock, log := dependencies.DB, dependencies.Clock, dependencies.Log
 	hub := realtime.NewHub()
 	bus := realtime.NewBus(db, hub, log)
+	notifier := dependencies.NewNotifier(bus)
+
+	supportService := &support.Service{
+		DB: db, Clock: clock, Events: bus, Notifier: notifier, SMS: dependencies.SMS, OnCallPhone: settings.OnCallPhone,
+	}
 
 	accounts := &account.Service{DB: db, Clock: clock, Events: bus, IdentifierKey: []byte(settings.IdentifierKey)}
 
@@ -65,6 +71,8 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		Accounts: accounts,
 
 		Auth: authService,
+
+		Support: supportService,
 	}
 	router, err := httpapi.NewRouter(handlers, dependencies.ExtendRouter)
 	if err != nil {

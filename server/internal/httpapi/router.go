@@ -16,6 +16,7 @@ import (
 	"saheli/server/internal/apperror"
 	"saheli/server/internal/auth"
 	"saheli/server/internal/config"
+	"saheli/server/internal/support"
 )
 
 func init() {
@@ -35,6 +36,8 @@ type Handlers struct {
 	Accounts *account.Service
 
 	Auth *auth.Service
+
+	Support *support.Service
 }
 
 // NewRouter returns the API's routes. extendRouter, if not nil, can add

@@ -28,7 +28,7 @@ type Report struct {
 	CreatedAt      time.Time
 	TakenAt        *time.Time
 	ClosedAt       *time.Time
-	EscalatedAt    *time.Time
+	EscalateAt     *time.Time
 }
 
 // ReportReply is one message in a report's thread.

@@ -1,0 +1,38 @@
+package support
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"saheli/server/internal/model"
+)
+
+// CountUnreadReports returns the number of her reports with a reply that she has not read.
+func CountUnreadReports(db *gorm.DB, userID uuid.UUID) (int, error) {
+	var reportCount int64
+	err := db.Model(&model.Report{}).Where("user_id = ? AND has_unread_reply", userID).Count(&reportCount).Error
+	return int(reportCount), err
+}
+
+// HasUnclosedSafetyReport reports whether she is the author or the other party of such a report.
+func HasUnclosedSafetyReport(db *gorm.DB, userID uuid.UUID) (bool, error) {
+	var reportCount int64
+	err := db.Model(&model.Report{}).
+		Where("? IN (user_id, other_user_id) AND category = 'safety' AND status <> 'closed'", userID).
+		Count(&reportCount).Error
+	return reportCount > 0, err
+}
+
+// EraseUserData removes the descriptions, positions and replies that she wrote.
+func EraseUserData(tx *gorm.DB, userID uuid.UUID) error {
+	err := tx.Exec("UPDATE reports SET description = '', lat = NULL, lng = NULL WHERE user_id = ?", userID).Error
+	if err != nil {
+		return fmt.Errorf("erase reports: %w", err)
+	}
+	if err := tx.Where("author_id = ? AND NOT from_support", userID).Delete(&model.ReportReply{}).Error; err != nil {
+		return fmt.Errorf("erase report replies: %w", err)
+	}
+	return nil
+}
