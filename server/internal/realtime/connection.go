@@ -12,6 +12,8 @@ import (
 const (
 	sendQueueLength = 64
 	writeTimeout    = 10 * time.Second
+	// A phone's network library answers a protocol ping even while the app's timers are paused.
+	keepAliveInterval = 25 * time.Second
 
 	// closeUnauthenticated tells the app that its token is refused, so it must not reconnect.
 	closeUnauthenticated = 4401
@@ -54,17 +56,25 @@ func (c *connection) close(code int) {
 }
 
 func (c *connection) writeFrames() {
+	keepAlive := time.NewTicker(keepAliveInterval)
+	defer keepAlive.Stop()
 	for {
 		select {
 		case <-c.closed:
 			closeSocket(c.socket, c.closeCode)
 			return
+		case <-keepAlive.C:
+			c.writeFrame(websocket.PingMessage, nil)
 		case frame := <-c.sendQueue:
-			_ = c.socket.SetWriteDeadline(time.Now().Add(writeTimeout))
-			if err := c.socket.WriteMessage(websocket.TextMessage, frame); err != nil {
-				c.close(websocket.CloseGoingAway)
-			}
+			c.writeFrame(websocket.TextMessage, frame)
 		}
+	}
+}
+
+func (c *connection) writeFrame(messageType int, frame []byte) {
+	_ = c.socket.SetWriteDeadline(time.Now().Add(writeTimeout))
+	if err := c.socket.WriteMessage(messageType, frame); err != nil {
+		c.close(websocket.CloseGoingAway)
 	}
 }
 

@@ -107,6 +107,7 @@ func (e *Endpoint) authenticate(ctx context.Context, socket *websocket.Conn) (Id
 
 func (e *Endpoint) readFrames(c *connection) {
 	defer e.Hub.remove(c)
+	c.socket.SetPongHandler(func(string) error { return c.socket.SetReadDeadline(time.Now().Add(readTimeout)) })
 	limiter := rate.NewLimiter(framesPerSecond, frameBurst)
 	for {
 		content, err := readFrame(c.socket, readTimeout)
