@@ -15,6 +15,7 @@ import (
 	"saheli/server/internal/auth"
 	"saheli/server/internal/config"
 	"saheli/server/internal/httpapi"
+	"saheli/server/internal/membership"
 	"saheli/server/internal/realtime"
 	"saheli/server/internal/sms"
 	"saheli/server/internal/support"
@@ -68,7 +69,8 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 			Identify:    authService.IdentifySocket,
 		},
 
-		Accounts: accounts,
+		Accounts:   accounts,
+		Membership: &membership.Service{DB: db, Events: bus},
 
 		Auth: authService,
 

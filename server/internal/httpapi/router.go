@@ -16,6 +16,7 @@ import (
 	"saheli/server/internal/apperror"
 	"saheli/server/internal/auth"
 	"saheli/server/internal/config"
+	"saheli/server/internal/membership"
 	"saheli/server/internal/support"
 )
 
@@ -33,7 +34,8 @@ type Handlers struct {
 	IsDraining *atomic.Bool
 	Socket     http.Handler
 
-	Accounts *account.Service
+	Accounts   *account.Service
+	Membership *membership.Service
 
 	Auth *auth.Service
 

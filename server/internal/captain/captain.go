@@ -1,0 +1,66 @@
+// Package captain owns captain profiles and vehicles.
+package captain
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"saheli/server/internal/apigen"
+	"saheli/server/internal/database"
+	"saheli/server/internal/model"
+	"saheli/server/internal/upload"
+)
+
+// Record is a captain's profile with her current vehicle.
+type Record struct {
+	Profile model.CaptainProfile `gorm:"embedded"`
+	Vehicle model.Vehicle        `gorm:"embedded"`
+}
+
+// FindRecord returns the record of userID, or nil if she has not applied.
+// Every change to a record holds the user's lock (account.LockUser).
+func FindRecord(db *gorm.DB, userID uuid.UUID) (*Record, error) {
+	record, err := database.TakeOptional[Record](db.Table("captain_profiles").
+		Select("captain_profiles.*, vehicles.*").
+		Joins("JOIN vehicles ON captain_id = user_id AND retired_at IS NULL").
+		Where("user_id = ?", userID))
+	if err != nil {
+		return nil, fmt.Errorf("find captain %s: %w", userID, err)
+	}
+	return record, nil
+}
+
+// GetStatus returns the status of her application, unless user is suspended.
+func (r Record) GetStatus(user model.User) apigen.CaptainStatus {
+	if user.IsSuspended() {
+		return apigen.CaptainStatusSuspended
+	}
+	return r.Profile.Status
+}
+
+// NewStateView returns the fields of CaptainState that come from the record.
+// The caller adds availability and money.
+func (r Record) NewStateView(user model.User) apigen.CaptainState {
+	return apigen.CaptainState{
+		Status:       r.GetStatus(user),
+		RejectReason: r.Profile.RejectReason,
+		VehicleType:  r.Vehicle.Type,
+		PhotoURL:     getPhotoURL(r.Profile.PhotoID),
+	}
+}
+
+// AddRating adds one rating to the totals of captainID.
+func AddRating(tx *gorm.DB, captainID uuid.UUID, stars int) error {
+	return tx.Exec(`
+		UPDATE captain_profiles SET rating_sum = rating_sum + ?, rating_count = rating_count + 1
+		WHERE user_id = ?`, stars, captainID).Error
+}
+
+func getPhotoURL(photoID *uuid.UUID) *string {
+	if photoID == nil {
+		return nil
+	}
+	return new(upload.NewView(*photoID).URL)
+}
