@@ -16,6 +16,7 @@ import (
 
 	"saheli/server/internal/config"
 	"saheli/server/internal/database"
+	"saheli/server/internal/placeimport"
 )
 
 const usage = `usage: saheli COMMAND
@@ -23,7 +24,8 @@ const usage = `usage: saheli COMMAND
   serve                  apply pending migrations, then serve the API
   migrate                apply pending migrations
   grant-reviewer PHONE   give the reviewer role to the account of PHONE
-  import-places FILE     add the places of a GeoNames or CSV file`
+  import-places FILE     add the places of a GeoNames or CSV file
+  replace-places FILE    import FILE, and remove every other imported place`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -41,6 +43,10 @@ func runCommand(ctx context.Context, arguments []string) error {
 		return runServer(ctx)
 	case len(arguments) == 1 && arguments[0] == "migrate":
 		return runMigrations(ctx)
+	case len(arguments) == 2 && arguments[0] == "import-places":
+		return importPlaces(ctx, os.Stdout, arguments[1], placeimport.Merge)
+	case len(arguments) == 2 && arguments[0] == "replace-places":
+		return importPlaces(ctx, os.Stdout, arguments[1], placeimport.Replace)
 	default:
 		return errors.New(usage)
 	}

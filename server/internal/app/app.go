@@ -16,6 +16,8 @@ import (
 	"saheli/server/internal/config"
 	"saheli/server/internal/httpapi"
 	"saheli/server/internal/membership"
+	"saheli/server/internal/placeimport"
+	"saheli/server/internal/places"
 	"saheli/server/internal/realtime"
 	"saheli/server/internal/sms"
 	"saheli/server/internal/support"
@@ -39,8 +41,9 @@ type App struct {
 	Handler  http.Handler
 	Services *httpapi.Handlers
 
-	hub *realtime.Hub
-	bus *realtime.Bus
+	hub         *realtime.Hub
+	bus         *realtime.Bus
+	placeLoader *placeimport.Loader
 }
 
 // New wires an instance. Nothing runs until Serve or RunWorkers.
@@ -48,6 +51,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	db, clock, log := dependencies.DB, dependencies.Clock, dependencies.Log
 	hub := realtime.NewHub()
 	bus := realtime.NewBus(db, hub, log)
+	placeIndex := places.NewIndex()
 	notifier := dependencies.NewNotifier(bus)
 
 	supportService := &support.Service{
@@ -75,10 +79,12 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		Auth: authService,
 
 		Support: supportService,
+		Places:  placeIndex,
 	}
 	router, err := httpapi.NewRouter(handlers, dependencies.ExtendRouter)
 	if err != nil {
 		return nil, fmt.Errorf("create router: %w", err)
 	}
-	return &App{Handler: router, Services: handlers, hub: hub, bus: bus}, nil
+	placeLoader := &placeimport.Loader{DB: db, Index: placeIndex}
+	return &App{Handler: router, Services: handlers, hub: hub, bus: bus, placeLoader: placeLoader}, nil
 }

@@ -12,5 +12,6 @@ func (a *App) ListJobs() []jobs.Job {
 	return []jobs.Job{
 		{Name: "close revoked sockets", Interval: time.Minute, Run: services.Auth.CloseRevokedSockets},
 		{Name: "delete expired sessions", Interval: time.Hour, Run: services.Auth.DeleteExpired},
+		{Name: "load imported places", Interval: 10 * time.Second, Run: a.placeLoader.Refresh},
 	}
 }

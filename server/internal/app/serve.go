@@ -2,6 +2,7 @@ package app
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -32,6 +33,9 @@ func (a *App) RunWorkers(ctx context.Context) {
 // Serve answers on listener and runs the workers and jobs. When ctx ends, it
 // finishes the requests in progress before it stops the rest.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	if err := a.placeLoader.Refresh(ctx); err != nil {
+		return errors.Join(err, listener.Close())
+	}
 	log := a.Services.Log
 	backgroundContext, stopBackground := context.WithCancel(context.WithoutCancel(ctx))
 	var background sync.WaitGroup

@@ -1,15 +1,17 @@
 package geo
 
 import (
-	"errors"
 	"fmt"
 	"math"
+	"net/http"
+
+	"saheli/server/internal/apperror"
 )
 
 // Limits on the great-circle distance between pickup and drop-off.
 const (
-	MinRouteDistanceM = 200
-	MaxRouteDistanceM = 150_000
+	minRouteDistanceM = 200
+	maxRouteDistanceM = 150_000
 )
 
 const (
@@ -20,9 +22,9 @@ const (
 
 // Errors returned by RouteModel.Plan.
 var (
-	ErrOutsidePakistan = errors.New("point is outside Pakistan")
-	ErrRouteTooShort   = errors.New("route is too short")
-	ErrRouteTooLong    = errors.New("route is too long")
+	ErrOutsidePakistan = apperror.New(http.StatusBadRequest, "POINT_OUTSIDE_PAKISTAN", "point is outside Pakistan")
+	ErrRouteTooShort   = apperror.New(http.StatusBadRequest, "ROUTE_TOO_SHORT", "route is too short")
+	ErrRouteTooLong    = apperror.New(http.StatusBadRequest, "ROUTE_TOO_LONG", "route is too long")
 )
 
 // RouteModel estimates road distance and duration from the great-circle distance.
@@ -55,21 +57,23 @@ func (m RouteModel) Estimate(from, to Point) Estimate {
 	return Estimate{DistanceM: int(distanceM), DurationS: int(math.Round(distanceM * 3.6 / m.SpeedKmh))}
 }
 
-// Plan returns the estimate for a bookable route. It returns ErrOutsidePakistan,
-// ErrRouteTooShort or ErrRouteTooLong.
+// Plan returns the estimate for a bookable route. It returns POINT_OUTSIDE_PAKISTAN,
+// ROUTE_TOO_SHORT or ROUTE_TOO_LONG.
 func (m RouteModel) Plan(pickup, dropoff Point) (Estimate, error) {
 	if !IsInPakistan(pickup) {
-		return Estimate{}, fmt.Errorf("pickup: %w", ErrOutsidePakistan)
+		return Estimate{}, ErrOutsidePakistan.WithField("pickup")
 	}
 	if !IsInPakistan(dropoff) {
-		return Estimate{}, fmt.Errorf("dropoff: %w", ErrOutsidePakistan)
+		return Estimate{}, ErrOutsidePakistan.WithField("dropoff")
 	}
 	distanceM := math.Round(DistanceM(pickup, dropoff))
-	if distanceM < MinRouteDistanceM {
-		return Estimate{}, fmt.Errorf("%w: %.0f m is below minimum %d m", ErrRouteTooShort, distanceM, MinRouteDistanceM)
+	if distanceM < minRouteDistanceM {
+		return Estimate{}, ErrRouteTooShort.WithRange(minRouteDistanceM, maxRouteDistanceM).
+			WithMessage("distance %.0f m is below minimum %d m", distanceM, minRouteDistanceM)
 	}
-	if distanceM > MaxRouteDistanceM {
-		return Estimate{}, fmt.Errorf("%w: %.0f m exceeds maximum %d m", ErrRouteTooLong, distanceM, MaxRouteDistanceM)
+	if distanceM > maxRouteDistanceM {
+		return Estimate{}, ErrRouteTooLong.WithRange(minRouteDistanceM, maxRouteDistanceM).
+			WithMessage("distance %.0f m exceeds maximum %d m", distanceM, maxRouteDistanceM)
 	}
 	return m.Estimate(pickup, dropoff), nil
 }

@@ -17,6 +17,7 @@ import (
 	"saheli/server/internal/auth"
 	"saheli/server/internal/config"
 	"saheli/server/internal/membership"
+	"saheli/server/internal/places"
 	"saheli/server/internal/support"
 )
 
@@ -40,6 +41,7 @@ type Handlers struct {
 	Auth *auth.Service
 
 	Support *support.Service
+	Places  *places.Index
 }
 
 // NewRouter returns the API's routes. extendRouter, if not nil, can add

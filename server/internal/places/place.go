@@ -55,6 +55,14 @@ type Name struct {
 	Urdu    string
 }
 
+// OptionalUrdu returns the Urdu name as an optional API field: nil when it is unknown.
+func (n Name) OptionalUrdu() *string {
+	if n.Urdu == "" {
+		return nil
+	}
+	return &n.Urdu
+}
+
 // Place is one row of the place list.
 type Place struct {
 	Name     Name

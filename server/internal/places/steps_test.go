@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"saheli/server/internal/apigen"
 	"saheli/server/internal/geo"
 )
 
@@ -16,14 +17,14 @@ func TestBuildStepsNamesThePlacesAlongTheLine(t *testing.T) {
 	steps := NewIndex().BuildSteps(sectorF8, sectorF12, 6000)
 
 	require.Len(t, steps, 4)
-	assert.Equal(t, Step{Direction: geo.SouthWest, DistanceM: 1500, Nearby: Name{"F-9", "ایف 9"}}, steps[0])
-	assert.Equal(t, "F-12", steps[3].Nearby.English)
+	assert.Equal(t, apigen.RouteStep{Direction: "south_west", DistanceM: 1500, PlaceName: new("F-9"), PlaceNameUr: new("ایف 9")}, steps[0])
+	assert.Equal(t, new("F-12"), steps[3].PlaceName)
 }
 
 func TestBuildStepsGivesOneUnnamedStepWhereNoPlaceIsKnown(t *testing.T) {
 	steps := NewIndex().BuildSteps(cholistanDunes, geo.Offset(cholistanDunes, 90, 8000), 10_800)
 
-	assert.Equal(t, []Step{{Direction: geo.East, DistanceM: 10_800}}, steps)
+	assert.Equal(t, []apigen.RouteStep{{Direction: "east", DistanceM: 10_800}}, steps)
 }
 
 func TestBuildStepsDistancesSumToTheRouteDistance(t *testing.T) {
