@@ -11,6 +11,7 @@ import { queryClient } from './api/queryClient';
 import { ConfirmDialogHost } from './components/ConfirmDialog';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/Toast';
+import { useInitialLayoutDirection } from './hooks/useLanguage';
 import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import { SignedInRoot } from './navigation/SignedInRoot';
@@ -37,6 +38,7 @@ export function App(props: AppProps) {
 export function AppProviders({ adapters, apiUrl, children }: AppProps & { children: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isStarted = useStartup(adapters, apiUrl);
+  useInitialLayoutDirection(adapters.device, isStarted);
   const isReady = isStarted && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {

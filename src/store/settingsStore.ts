@@ -6,19 +6,15 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { i18n, LANGUAGES, type Language } from '../translations';
 
-type SettingsState = {
-  language: Language;
-  setLanguage: (language: Language) => void;
-};
+type SettingsState = { language: Language };
 
 const storedSettingsSchema = z.object({ language: z.enum(LANGUAGES) });
 
 /** Settings of the phone rather than of an account: they outlive a sign-out. */
 export const useSettingsStore = create<SettingsState>()(
   persist(
-    (set) => ({
+    (): SettingsState => ({
       language: getLocales()[0].languageCode === 'ur' ? 'ur' : 'en',
-      setLanguage: (language) => set({ language }),
     }),
     {
       name: 'settings',

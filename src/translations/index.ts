@@ -15,6 +15,9 @@ export const LANGUAGES = ['en', 'ur'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 
+/** Each name is in its own language, so that a user can find hers. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ur: 'اردو' };
+
 export type TranslationKey = ParseKeys;
 
 export const i18n = createInstance();

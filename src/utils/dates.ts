@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
+import { getServerNow } from '../store/serverClock';
 import { i18n } from '../translations';
 
 /** An ISO 8601 string, epoch milliseconds or a Date. */
@@ -47,7 +48,7 @@ export function formatTime(instant: Instant) {
 }
 
 /** "2 January", with the year unless it is the year of `now`. */
-export function formatDate(instant: Instant, now: Instant = Date.now()) {
+export function formatDate(instant: Instant, now: Instant = getServerNow()) {
   const { year, monthIndex, day } = getKarachiCalendar(instant);
   const date = `${day} ${getName('months', monthIndex)}`;
   return year === getKarachiCalendar(now).year ? date : `${date} ${year}`;
@@ -61,7 +62,7 @@ export function formatWeekday(instant: Instant, length: 'long' | 'short' = 'long
 }
 
 /** "Today", "Yesterday", the weekday earlier in the same week, or else the date. */
-export function formatDay(instant: Instant, now: Instant = Date.now()) {
+export function formatDay(instant: Instant, now: Instant = getServerNow()) {
   const calendar = getKarachiCalendar(instant);
   const today = getKarachiCalendar(now);
   const daysAgo = today.epochDay - calendar.epochDay;
@@ -73,7 +74,7 @@ export function formatDay(instant: Instant, now: Instant = Date.now()) {
 }
 
 /** "Today, 9:44 am" */
-export function formatDateTime(instant: Instant, now: Instant = Date.now()) {
+export function formatDateTime(instant: Instant, now: Instant = getServerNow()) {
   return i18n.t('common.time.dayAndTime', {
     day: formatDay(instant, now),
     time: formatTime(instant),
@@ -81,7 +82,7 @@ export function formatDateTime(instant: Instant, now: Instant = Date.now()) {
 }
 
 /** "This week", "Last week", or else the month and year. */
-export function formatWeek(instant: Instant, now: Instant = Date.now()) {
+export function formatWeek(instant: Instant, now: Instant = getServerNow()) {
   const { epochWeek, monthIndex, year } = getKarachiCalendar(instant);
   const weeksAgo = getKarachiCalendar(now).epochWeek - epochWeek;
   if (weeksAgo <= 0) return i18n.t('common.time.thisWeek');
@@ -91,7 +92,7 @@ export function formatWeek(instant: Instant, now: Instant = Date.now()) {
 }
 
 /** "18 minutes ago", and the day and time after 24 hours. */
-export function formatTimeAgo(instant: Instant, now: Instant = Date.now()) {
+export function formatTimeAgo(instant: Instant, now: Instant = getServerNow()) {
   const seconds = differenceInSeconds(now, instant);
   if (seconds < 10) return i18n.t('common.time.justNow');
   if (seconds < 60) return i18n.t('common.time.secondsAgo', { seconds });

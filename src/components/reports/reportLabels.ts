@@ -8,11 +8,9 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-import type { components } from '../../api/schema.gen';
+import type { Report } from '../../api/types';
 import type { Tone } from '../../themes';
 import { i18n } from '../../translations';
-
-type Report = components['schemas']['Report'];
 
 export const CATEGORY_APPEARANCES: Record<Report['category'], { icon: LucideIcon; tone: Tone }> = {
   safety: { icon: ShieldAlert, tone: 'failed' },
