@@ -1850,6 +1850,8 @@ components:
       description: The position is absent when the phone has no fix.
       type: object
       properties:
+        # Time since she pressed the button, so that an alert delayed by the network is accepted.
+        ageS: { type: integer, minimum: 0, maximum: 31536000 }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
     ReportInput:

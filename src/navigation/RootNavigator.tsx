@@ -58,8 +58,6 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
           {/* Chat */}
 
           {/* Support */}
-
-          {/* Emergency */}
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,6 +6,7 @@ import { Button } from '../components/Button';
 import { Logo } from '../components/Logo';
 import { QueryPlaceholder } from '../components/QueryView';
 import { Screen } from '../components/Screen';
+import { SosSheet } from '../components/sos/SosSheet';
 import { useSignOut } from '../hooks/useSignOut';
 import { useIsSocketConnected } from '../realtime/socket';
 import { useRealtime } from '../realtime/useRealtime';
@@ -32,7 +33,12 @@ function SignedInNavigator() {
     [isReady, notifications],
   );
 
-  return <RootNavigator onReady={() => setIsReady(true)} />;
+  return (
+    <>
+      <RootNavigator onReady={() => setIsReady(true)} />
+      <SosSheet />
+    </>
+  );
 }
 
 /** Shown when the phone has a token but no stored state, as after a reinstall on iOS. */

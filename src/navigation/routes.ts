@@ -53,9 +53,6 @@ export type RootParamList = {
   MyReports: undefined;
   ReportThread: { reportId: string };
 
-  // Emergency
-  Sos: { tripId: string };
-
   // Reviewer
   ReviewCase: { reportId: string };
   ReviewCaptain: { captainId: string };

@@ -5,6 +5,7 @@ import { queryKeys } from '../api/queryKeys';
 import { refreshState, storeTrip } from '../api/state';
 import type { Report, Schemas } from '../api/types';
 import { useOutboxStore, type OutboxItem } from '../store/outboxStore';
+import { getServerNow } from '../store/serverClock';
 
 function storeReport(report: Report) {
   queryClient.setQueryData<Schemas['ReportThread']>(queryKeys.report(report.id), (thread) => ({
@@ -35,7 +36,9 @@ export async function sendOutboxItem(item: OutboxItem, signal: AbortSignal): Pro
       return;
     }
     case 'sos': {
-      const report = await api.post('/trips/{id}/sos', { ...options, body: item.input });
+      const ageS = Math.max(0, Math.round((getServerNow() - Date.parse(item.queuedAt)) / 1000));
+      const body = { ...item.input, ageS };
+      const report = await api.post('/trips/{id}/sos', { ...options, body });
       storeReport(report);
       useOutboxStore.setState(({ sosReportIds }) => ({
         sosReportIds: { ...sosReportIds, [item.tripId]: report.id },

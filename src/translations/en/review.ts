@@ -1,1 +1,47 @@
-export const review = {};
+export const review = {
+  deletedAccount: 'Deleted account',
+  suspended: 'Suspended',
+  reason: {
+    label: 'Reason',
+    required: 'Write the reason.',
+    erased: 'The reason is no longer stored.',
+  },
+  suspend: {
+    action: 'Suspend account',
+    label: 'Suspend {{name}}',
+    title: 'Suspend {{name}}?',
+    message:
+      'She cannot book or drive, but a trip in progress continues. She reads this reason, so do not say who reported her.',
+    done: '{{name}} is suspended.',
+  },
+  reinstate: {
+    action: 'Reinstate account',
+    label: 'Reinstate {{name}}',
+    title: 'Reinstate {{name}}?',
+    message: 'She can use Saheli again at once. Only reviewers read this reason.',
+    done: '{{name}} can use Saheli again.',
+  },
+  audit: {
+    title: 'Audit trail',
+    empty: 'No reviewer has acted on this yet.',
+    showAll: 'Show all {{total}}',
+    byline: '{{name}} · {{time}}',
+    actions: {
+      take_report: 'Took the report',
+      take_over_report: 'Took over from {{name}}',
+      answer_report: 'Replied',
+      close_report: 'Replied and closed the report',
+      view_chat: 'Read the trip chat',
+      call_user: 'Called {{name}}',
+      end_trip: 'Ended the trip',
+      suspend_user: 'Suspended {{name}}',
+      reinstate_user: 'Reinstated {{name}}',
+      adjust_wallet: 'Adjusted the wallet of {{name}}',
+      view_cnic: 'Viewed the CNIC',
+      approve_captain: 'Approved the application',
+      reject_captain: 'Rejected the application',
+      create_bonus: 'Created a bonus',
+      update_bonus: 'Edited a bonus',
+    },
+  },
+};

@@ -1,1 +1,35 @@
-export const sos = {};
+export const sos = {
+  button: 'SOS',
+  title: 'Emergency help',
+  subtitle: 'The other person on this trip is not told.',
+  call: 'Call {{phone}}',
+  police: 'Police',
+  rescue: 'Rescue',
+  alert: {
+    title: 'Alert our safety team',
+    message: 'We get your trip and location, and call you. Someone is on duty day and night.',
+    send: 'Alert Saheli',
+    queuedTitle: 'Not sent yet',
+    sendingMessage: 'Your alert has not reached us. We keep trying. In danger, call 15 now.',
+    offlineMessage: 'You have no internet. We keep trying. Calls to 15 work without it.',
+    sentTitle: 'Saheli has your alert',
+    sentMessage: 'Keep your phone with you. In danger, do not wait for us: call 15.',
+    sendAgain: 'Alert again',
+    openReport: 'Write to us',
+    refusedTitle: 'Your alert was not sent',
+  },
+  share: {
+    title: 'Share my location',
+    message: 'By text or WhatsApp, to someone you trust',
+    locating: 'Finding your location…',
+    help: 'I need help. I am on a Saheli ride.',
+    vehicle: 'Vehicle: {{colour}} {{make}} {{model}}, plate {{plate}}',
+    position: 'My location:',
+  },
+  position: {
+    denied: 'Saheli may not use your location. You can still alert us and share your trip.',
+    disabled: 'Location is off on this phone. You can still alert us and share your trip.',
+    noFix: 'We cannot find your location. You can still alert us and share your trip.',
+    allow: 'Allow',
+  },
+};

@@ -1,0 +1,73 @@
+import Ban from 'lucide-react-native/icons/ban';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSuspensionMutation } from '../../api/reviewUsers';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { showToast } from '../Toast';
+import { ReasonDialog } from './ReasonDialog';
+
+type SuspensionAction = 'suspend' | 'reinstate';
+
+type SuspensionControlProps = {
+  userId: string;
+  name: string;
+  /** Defined, even as an empty string, while the account is suspended. */
+  suspensionReason: string | undefined;
+  /** The case whose audit trail records the action. */
+  reportId?: string;
+};
+
+/** Shows a suspension with its reason, and suspends or reinstates the account. */
+export function SuspensionControl({
+  userId,
+  name,
+  suspensionReason,
+  reportId,
+}: SuspensionControlProps) {
+  const { t } = useTranslation();
+  const availableAction = suspensionReason === undefined ? 'suspend' : 'reinstate';
+  // The dialog keeps the action that opened it, even if another reviewer changes the account.
+  const [openAction, setOpenAction] = useState<SuspensionAction>();
+  const action = openAction ?? availableAction;
+  const mutation = useSuspensionMutation(userId, action);
+  const icon = action === 'suspend' ? Ban : UserRoundCheck;
+
+  async function submitAction(reason: string) {
+    await mutation.mutateAsync({ reason, reportId });
+    showToast(t(`review.${action}.done`, { name }));
+  }
+
+  return (
+    <>
+      {suspensionReason !== undefined && (
+        <Banner
+          tone="failed"
+          icon={Ban}
+          title={t('review.suspended')}
+          message={suspensionReason || t('review.reason.erased')}
+        />
+      )}
+      <Button
+        variant={action === 'suspend' ? 'dangerText' : 'text'}
+        compact
+        icon={icon}
+        label={t(`review.${action}.action`)}
+        accessibilityLabel={t(`review.${action}.label`, { name })}
+        onPress={() => setOpenAction(availableAction)}
+      />
+      <ReasonDialog
+        visible={!!openAction}
+        icon={icon}
+        destructive={action === 'suspend'}
+        title={t(`review.${action}.title`, { name })}
+        message={t(`review.${action}.message`)}
+        confirmLabel={t(`review.${action}.action`)}
+        onSubmit={submitAction}
+        onClose={() => setOpenAction(undefined)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ApiErrorCode } from '../../api/ApiError';
+import { enqueueOutboxItem, useOutboxItems } from '../../realtime/outbox';
+import type { LocationAdapter } from '../../services/adapters';
+import { locatePhone } from '../../services/locate';
+import { useOutboxStore } from '../../store/outboxStore';
+
+type SosAlert =
+  | { status: 'idle' | 'queued' }
+  | { status: 'sent'; reportId: string }
+  | { status: 'refused'; errorCode: ApiErrorCode };
+
+/** Forgets the result of an earlier alert, so that "sent" always describes the latest one. */
+function clearEarlierResult(tripId: string) {
+  useOutboxStore.setState(({ items, sosReportIds }) => ({
+    items: items.filter((item) => item.kind !== 'sos' || !item.errorCode),
+    sosReportIds: Object.fromEntries(Object.entries(sosReportIds).filter(([id]) => id !== tripId)),
+  }));
+}
+
+/** Queues the alert without waiting for GPS, then queues the position as soon as there is a fix. */
+export async function sendSosAlert(tripId: string, location: LocationAdapter) {
+  clearEarlierResult(tripId);
+  enqueueOutboxItem({ kind: 'sos', tripId, input: {} });
+  const result = await locatePhone(location);
+  if (result.status === 'found') {
+    const { lat, lng } = result.fix;
+    enqueueOutboxItem({ kind: 'sos', tripId, input: { lat, lng } });
+  }
+}
+
+/** The status is `sent` only after the server has acknowledged the alert. */
+export function useSosAlert(tripId: string): SosAlert {
+  const reportId = useOutboxStore((outbox) => outbox.sosReportIds[tripId]);
+  const item = useOutboxItems('sos').find((queued) => queued.tripId === tripId);
+
+  if (reportId) {
+    return { status: 'sent', reportId };
+  }
+  if (item?.errorCode) {
+    return { status: 'refused', errorCode: item.errorCode };
+  }
+  return { status: item ? 'queued' : 'idle' };
+}
