@@ -4,6 +4,19 @@ const APPLICATION_ID = 'pk.saheli.app';
 const ACTION_COLOR = '#1F7A55';
 const BACKGROUND_COLOR = '#F4F2ED';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
+const REQUIRED_SETTINGS = [
+  'EXPO_PUBLIC_API_URL',
+  'EXPO_PUBLIC_MAPBOX_TOKEN',
+  'EXPO_PUBLIC_HELPLINE_PHONE',
+  'EXPO_PUBLIC_WHATSAPP_PHONE',
+];
+
+const missingSettings = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
+if (missingSettings.length > 0) {
+  throw new Error(
+    `missing ${missingSettings.join(', ')}: copy .env.example to .env and fill it in`,
+  );
+}
 
 const config: ExpoConfig = {
   name: 'Saheli',

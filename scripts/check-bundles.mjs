@@ -9,6 +9,15 @@ const PLATFORMS = ['android', 'ios'];
 const MAXIMUM_ANDROID_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE =
   /^\/(dev|e2e|test)\/|^\/node_modules\/(maplibre-gl|react-dom|react-native-web)\//;
+// The bundles are only inspected, so the required settings have example values.
+const EXPORT_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.example',
+  EXPO_PUBLIC_HELPLINE_PHONE: '+923800000900',
+  EXPO_PUBLIC_WHATSAPP_PHONE: '+923800000901',
+};
 
 function exportBundles() {
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
@@ -17,7 +26,7 @@ function exportBundles() {
     ['export', ...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, ...EXPORT_ENVIRONMENT },
     },
   );
 }
