@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { getErrorMessage } from '../api/errorMessage';
 import { shadows, spacing } from '../themes';
 import { Banner } from './Banner';
 
@@ -22,6 +23,10 @@ const toastConfig = {
 export function showToast(message: string, type: keyof typeof toastConfig = 'success') {
   Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown) {
+  showToast(getErrorMessage(error), 'error');
 }
 
 /** Shows the messages of `showToast`. Render it once, last at the root. */

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 
+import { OffersScreen } from '../screens/passenger/OffersScreen';
 import { TabNavigator } from './TabNavigator';
 import { useFlow, type Flow } from './useFlow';
 
 const FLOW_SCREENS: Partial<Record<Flow, ComponentType>> = {
+  offers: OffersScreen,
   passenger: TabNavigator,
   captain: TabNavigator,
   reviewer: TabNavigator,

@@ -1,6 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { FarePreviewScreen } from '../screens/passenger/FarePreviewScreen';
+import { MapPinScreen } from '../screens/passenger/MapPinScreen';
+import { PlaceSearchScreen } from '../screens/passenger/PlaceSearchScreen';
+import { SavedPlaceFormScreen } from '../screens/passenger/SavedPlaceFormScreen';
+import { SavedPlacesScreen } from '../screens/passenger/SavedPlacesScreen';
 import { useFollowedTripStore } from '../store/followedTripStore';
 import { useIsRtl } from '../store/settingsStore';
 import { colors } from '../themes';
@@ -39,6 +44,11 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
           {/* Sign-in */}
 
           {/* Booking */}
+          <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+          <Stack.Screen name="MapPin" component={MapPinScreen} />
+          <Stack.Screen name="FarePreview" component={FarePreviewScreen} />
+          <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+          <Stack.Screen name="SavedPlaceForm" component={SavedPlaceFormScreen} />
 
           {/* Trip */}
 

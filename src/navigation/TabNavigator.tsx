@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 
 import type { Role } from '../api/types';
+import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
 import { useUser } from '../store/serverStateStore';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -13,6 +14,7 @@ type TabScreens = Partial<Record<keyof TabParamList, ComponentType>>;
 /** In tab bar order. */
 const TABS_BY_ROLE: Record<Role, TabScreens> = {
   passenger: {
+    Home: PassengerHomeScreen,
     // Home, MyRides, Help, Profile
   },
   captain: {

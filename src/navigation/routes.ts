@@ -18,6 +18,13 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+export type PlacePickerParams = {
+  /** What the chosen place becomes. */
+  target: 'pickup' | 'dropoff' | Schemas['SavedPlaceKind'];
+  /** Continues to the fare preview afterwards, instead of returning. */
+  startsBooking?: boolean;
+};
+
 export type RootParamList = {
   /** The bottom of the stack. It shows the tabs, or the screen of the current flow. */
   Main: NavigatorScreenParams<TabParamList> | undefined;
@@ -26,10 +33,11 @@ export type RootParamList = {
   CodeEntry: undefined;
 
   // Booking
-  PlaceSearch: { target: 'pickup' | 'dropoff' };
-  MapPin: { target: 'pickup' | 'dropoff' };
+  PlaceSearch: PlacePickerParams;
+  MapPin: PlacePickerParams & { approximatePlace?: Schemas['Place'] };
   FarePreview: undefined;
   SavedPlaces: undefined;
+  SavedPlaceForm: { place: Schemas['SavedPlace']; isNew: boolean };
 
   // Trip
   Chat: { tripId: string };

@@ -31,8 +31,6 @@ export const booking = {
     range: 'Offer between {{minimum}} and {{maximum}}.',
     cash: 'Pay in cash',
     book: 'Book for {{amount}}',
-    bookWithoutFare: 'Book',
-    changeDropoff: 'Change drop-off',
   },
   note: {
     add: 'Add pickup note',

@@ -1,4 +1,5 @@
 export const places = {
+  change: 'Change',
   near: 'Near {{name}}',
   nameAndArea: '{{name}}, {{area}}',
   pinnedLocation: 'Pinned location',
@@ -17,16 +18,14 @@ export const places = {
     chooseOnMap: 'Choose on the map',
     chooseOnMapHint: 'Move a pin to the exact spot',
     from: 'From {{address}}',
-    changePickup: 'Change',
     noResultsTitle: 'We could not find that place',
     noResultsMessage: 'Try a nearby area or landmark, or choose the spot on the map.',
   },
   pin: {
     hint: 'Move the map to put the pin on the exact spot.',
     approximateHint: 'We know this place only roughly. Move the map if the pin is not right.',
-    confirmPickup: 'Confirm pickup',
-    confirmDropoff: 'Confirm drop-off',
-    confirmPlace: 'Confirm place',
+    titles: { pickup: 'Set your pickup', dropoff: 'Set your drop-off', place: 'Set the place' },
+    confirm: { pickup: 'Confirm pickup', dropoff: 'Confirm drop-off', place: 'Confirm place' },
   },
   recent: { title: 'Recent', clear: 'Clear recent places' },
   saved: {

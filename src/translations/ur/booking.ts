@@ -33,8 +33,6 @@ export const booking: typeof english = {
     range: '{{minimum, ltr}} اور {{maximum, ltr}} کے درمیان رقم لکھیں۔',
     cash: 'ادائیگی نقد',
     book: '{{amount, ltr}} میں بک کریں',
-    bookWithoutFare: 'بک کریں',
-    changeDropoff: 'منزل بدلیں',
   },
   note: {
     add: 'پک اپ نوٹ لکھیں',

@@ -1,6 +1,7 @@
 import type { places as english } from '../en/places';
 
 export const places: typeof english = {
+  change: 'بدلیں',
   near: '{{name}} کے قریب',
   nameAndArea: '{{name}}، {{area}}',
   pinnedLocation: 'نقشے پر چنی ہوئی جگہ',
@@ -19,16 +20,14 @@ export const places: typeof english = {
     chooseOnMap: 'نقشے پر چنیں',
     chooseOnMapHint: 'پن کو ٹھیک جگہ پر رکھیں',
     from: 'پک اپ: {{address}}',
-    changePickup: 'بدلیں',
     noResultsTitle: 'یہ جگہ نہیں ملی',
     noResultsMessage: 'کوئی قریبی علاقہ یا مشہور جگہ لکھیں، یا نقشے پر جگہ چنیں۔',
   },
   pin: {
     hint: 'نقشہ ہلا کر پن کو ٹھیک جگہ پر رکھیں۔',
     approximateHint: 'ہمیں اس جگہ کا صرف اندازہ ہے۔ پن ٹھیک نہ ہو تو نقشہ ہلا لیں۔',
-    confirmPickup: 'یہی پک اپ ہے',
-    confirmDropoff: 'یہی منزل ہے',
-    confirmPlace: 'یہی جگہ ہے',
+    titles: { pickup: 'پک اپ طے کریں', dropoff: 'منزل طے کریں', place: 'جگہ طے کریں' },
+    confirm: { pickup: 'یہی پک اپ ہے', dropoff: 'یہی منزل ہے', place: 'یہی جگہ ہے' },
   },
   recent: { title: 'حالیہ جگہیں', clear: 'حالیہ جگہیں مٹائیں' },
   saved: {

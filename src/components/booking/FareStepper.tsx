@@ -1,0 +1,101 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { usePlatform } from '../../services/PlatformContext';
+import { spacing } from '../../themes';
+import { formatMoney } from '../../utils/format';
+import { amountSchema } from '../../utils/typedInput';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Money } from '../Money';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { InputSheet } from './InputSheet';
+
+const FARE_STEP = 20;
+
+type FareStepperProps = {
+  value: number;
+  minimum: number;
+  maximum: number;
+  onChange: (fare: number) => void;
+};
+
+/** Her offer. The buttons step it, and the amount opens a field to type it. */
+export function FareStepper({ value, minimum, maximum, onChange }: FareStepperProps) {
+  const { t } = useTranslation();
+  const { device } = usePlatform();
+  const [isTyping, setIsTyping] = useState(false);
+  const range = { minimum: formatMoney(minimum), maximum: formatMoney(maximum) };
+  const limitText = t('booking.fare.limit', { amount: range.maximum });
+
+  function stepFare(step: number) {
+    const fare = Math.min(Math.max(value + step, minimum), maximum);
+    onChange(fare);
+    device.playHaptic('selection');
+    AccessibilityInfo.announceForAccessibility(formatMoney(fare));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <IconButton
+        icon={Minus}
+        label={t('booking.fare.lower')}
+        disabled={value <= minimum}
+        onPress={() => stepFare(-FARE_STEP)}
+      />
+      <Touchable
+        aria-label={t('booking.fare.edit', { amount: formatMoney(value) })}
+        onPress={() => setIsTyping(true)}
+        style={styles.amount}
+      >
+        <Text variant="section" color="textSecondary">
+          {t('booking.fare.yourOffer')}
+        </Text>
+        <Money amount={value} variant="figureLarge" color="text" />
+        <Text variant="secondary" color="textSecondary" centered>
+          {limitText}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={Plus}
+        label={t('booking.fare.raise')}
+        disabled={value >= maximum}
+        onPress={() => stepFare(FARE_STEP)}
+      />
+      {isTyping && (
+        <InputSheet
+          title={t('booking.fare.yourOffer')}
+          subtitle={limitText}
+          initialText={String(value)}
+          schema={amountSchema.refine(
+            (fare) => fare >= minimum && fare <= maximum,
+            t('booking.fare.range', range),
+          )}
+          field={{
+            label: t('booking.fare.amountLabel'),
+            prefix: 'Rs',
+            figures: true,
+            inputMode: 'numeric',
+            selectTextOnFocus: true,
+          }}
+          onSubmit={onChange}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  amount: { flex: 1, alignItems: 'center' },
+});

@@ -1,0 +1,40 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { useTranslation } from 'react-i18next';
+
+import type { GpsPickup } from '../../hooks/useGpsPickup';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useBookingDraftStore } from '../../store/bookingDraftStore';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+
+/** Explains why GPS gave no pickup and offers the search instead, until she has chosen one. */
+export function LocationProblem({ gps }: { gps: GpsPickup }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const followsGps = useBookingDraftStore((draft) => draft.followsGps);
+  const { status, isPermissionBlocked, locate } = gps;
+
+  if (status === 'found' || status === 'locating' || !followsGps) {
+    return null;
+  }
+  const permissionLabel = isPermissionBlocked
+    ? t('booking.locationProblems.openSettings')
+    : t('booking.locationProblems.allow');
+
+  return (
+    <>
+      <Banner
+        icon={LocateOff}
+        message={t(`booking.locationProblems.${status}`)}
+        action={{
+          label: status === 'denied' ? permissionLabel : t('common.retry'),
+          onPress: locate,
+        }}
+      />
+      <Button
+        label={t('booking.home.searchPickup')}
+        onPress={() => navigation.navigate('PlaceSearch', { target: 'pickup' })}
+      />
+    </>
+  );
+}

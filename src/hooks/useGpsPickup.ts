@@ -1,0 +1,48 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { locatePhone, type LocateResult } from '../services/locate';
+import { usePlatform } from '../services/PlatformContext';
+import { requestPermissionOnce } from '../services/requestPermissionOnce';
+import { applyGpsFix, followGps } from '../store/bookingDraftStore';
+import { useOfflineTiles } from './useOfflineTiles';
+import { useOnForeground } from './useOnForeground';
+import { usePermission } from './usePermission';
+
+export type GpsPickup = ReturnType<typeof useGpsPickup>;
+
+/** Keeps the draft's pickup at the phone's position whenever the screen comes into view. */
+export function useGpsPickup() {
+  const { location } = usePlatform();
+  const permission = usePermission(location);
+  const isFocused = useIsFocused();
+  const [result, setResult] = useState<LocateResult>();
+
+  const updatePickup = useCallback(async () => {
+    await requestPermissionOnce(location);
+    const newResult = await locatePhone(location);
+    setResult(newResult);
+    if (newResult.status === 'found') {
+      applyGpsFix(newResult.fix);
+    }
+  }, [location]);
+
+  useFocusEffect(useCallback(() => void updatePickup(), [updatePickup]));
+  useOnForeground(() => isFocused && void updatePickup());
+  useOfflineTiles(result?.status === 'found' ? result.fix : undefined);
+
+  /** Returns the pickup to the phone's position, asking for the permission if it is missing. */
+  async function locate() {
+    followGps();
+    if (result?.status !== 'denied' || (await permission.request())) {
+      setResult(undefined);
+      await updatePickup();
+    }
+  }
+
+  return {
+    status: result?.status ?? ('locating' as const),
+    isPermissionBlocked: permission.status === 'blocked',
+    locate,
+  };
+}

@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCreateRequestMutation } from '../../api/requests';
+import { useRouteQuery } from '../../api/routes';
+import type { Schemas } from '../../api/types';
+import { BackButton } from '../../components/BackButton';
+import { FareStepper } from '../../components/booking/FareStepper';
+import { RideExtras } from '../../components/booking/RideExtras';
+import { RouteCard } from '../../components/booking/RouteCard';
+import { RoutePlaceholder } from '../../components/booking/RoutePlaceholder';
+import { VehicleOptions } from '../../components/booking/VehicleOptions';
+import { Button } from '../../components/Button';
+import { RouteArc } from '../../components/map/MapLines';
+import { DropoffMarker, LabelMarker, PickupMarker } from '../../components/map/MapMarkers';
+import { MapScreen } from '../../components/map/MapScreen';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { showErrorToast } from '../../components/Toast';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStopAddress } from '../../hooks/useStopAddress';
+import {
+  setOfferedFare,
+  setVehicleType,
+  useBookingDraftStore,
+  type Stop,
+} from '../../store/bookingDraftStore';
+import { formatDistance, formatDuration, formatMoney } from '../../utils/format';
+import { getArcPoint } from '../../utils/geo';
+
+type Stops = { pickup: Stop; dropoff: Stop };
+
+export function FarePreviewScreen() {
+  const { pickup, dropoff } = useBookingDraftStore();
+
+  // The draft is emptied by a booking, just before this screen closes.
+  return pickup && dropoff ? <FarePreview pickup={pickup} dropoff={dropoff} /> : null;
+}
+
+function FarePreview({ pickup, dropoff }: Stops) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { vehicleType, offeredFare, pickupNote } = useBookingDraftStore();
+  const pickupName = useStopAddress(pickup);
+  const dropoffName = useStopAddress(dropoff);
+  const routeQuery = useRouteQuery(pickup, dropoff);
+  const createRequest = useCreateRequestMutation();
+  const route = routeQuery.data;
+  const fare = route && (offeredFare ?? route.fares[vehicleType]);
+
+  function bookRide(amount: number) {
+    createRequest.mutate(
+      {
+        pickup: { ...pickup, address: pickupName.address },
+        dropoff: { ...dropoff, address: dropoffName.address },
+        vehicleType,
+        offeredFare: amount,
+        pickupNote,
+      },
+      { onError: showErrorToast },
+    );
+  }
+
+  const footer = (
+    <>
+      <OfflineBanner message={t('booking.offline')} />
+      {fare !== undefined && (
+        <Button
+          label={t('booking.fare.book', { amount: formatMoney(fare) })}
+          disabled={!isOnline}
+          pending={createRequest.isPending || pickupName.isLoading || dropoffName.isLoading}
+          onPress={() => bookRide(fare)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <MapScreen
+      maxHeightRatio={0.68}
+      focus={[pickup, dropoff]}
+      header={<BackButton floating />}
+      markers={<RouteMarkers pickup={pickup} dropoff={dropoff} route={route} />}
+      footer={footer}
+    >
+      <RouteCard pickup={pickupName.address} dropoff={dropoffName.address} />
+      {route && fare !== undefined ? (
+        <>
+          <VehicleOptions fares={route.fares} value={vehicleType} onChange={setVehicleType} />
+          <FareStepper
+            value={fare}
+            minimum={route.fares[vehicleType]}
+            maximum={route.maximumFares[vehicleType]}
+            onChange={setOfferedFare}
+          />
+          <RideExtras />
+        </>
+      ) : (
+        <RoutePlaceholder query={routeQuery} />
+      )}
+    </MapScreen>
+  );
+}
+
+function RouteMarkers({ pickup, dropoff, route }: Stops & { route?: Schemas['Route'] }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <RouteArc from={pickup} to={dropoff} />
+      <PickupMarker position={pickup} />
+      <DropoffMarker position={dropoff} />
+      {route && (
+        <LabelMarker
+          position={getArcPoint(pickup, dropoff, 0.5)}
+          text={t('booking.fare.distanceAndDuration', {
+            distance: formatDistance(route.distanceM),
+            duration: formatDuration(route.durationS),
+          })}
+        />
+      )}
+    </>
+  );
+}

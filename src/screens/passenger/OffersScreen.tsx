@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RideRequest } from '../../api/types';
+import { OfferList } from '../../components/booking/OfferList';
+import { RequestActions } from '../../components/booking/RequestActions';
+import { RequestTimer } from '../../components/booking/RequestTimer';
+import { SearchingMarker } from '../../components/booking/SearchingMarker';
+import { MapScreen } from '../../components/map/MapScreen';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { SheetHeader } from '../../components/SheetHeader';
+import { useOfferAlerts } from '../../hooks/useOfferAlerts';
+import { useOutstandingOffers } from '../../hooks/useOutstandingOffers';
+import { resetBookingDraft } from '../../store/bookingDraftStore';
+import { setLastRequestId } from '../../store/lastRequestStore';
+import { useServerState } from '../../store/serverStateStore';
+import { formatMoney } from '../../utils/format';
+
+export function OffersScreen() {
+  const request = useServerState((state) => state.request);
+
+  return request ? <Offers request={request} /> : null;
+}
+
+function Offers({ request }: { request: RideRequest }) {
+  const { t } = useTranslation();
+  const offers = useOutstandingOffers(request.id);
+  useOfferAlerts(offers);
+
+  // This also runs when the booking's response was lost and the state revealed the request.
+  useEffect(() => {
+    resetBookingDraft();
+    setLastRequestId(request.id);
+  }, [request.id]);
+
+  return (
+    <MapScreen
+      maxHeightRatio={0.74}
+      focus={[request.pickup]}
+      markers={<SearchingMarker position={request.pickup} />}
+      footer={<RequestActions request={request} />}
+    >
+      <SheetHeader
+        title={
+          offers.length > 0
+            ? t('booking.offers.title', { count: offers.length })
+            : t('booking.offers.waitingTitle')
+        }
+        subtitle={t('booking.offers.summary', {
+          dropoff: request.dropoff.address,
+          amount: formatMoney(request.offeredFare),
+        })}
+        trailing={<RequestTimer expiresAt={request.expiresAt} />}
+      />
+      <OfflineBanner message={t('booking.offers.offline')} />
+      <OfferList offers={offers} offeredFare={request.offeredFare} />
+    </MapScreen>
+  );
+}
