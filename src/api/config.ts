@@ -5,7 +5,7 @@ import { defaultSupportContacts } from '../config/supportContacts';
 import { createPersistedStore, matchShape } from '../store/createStore';
 import { api } from './client';
 import { queryKeys } from './queryKeys';
-import type { Config } from './types';
+import type { Config, Schemas } from './types';
 
 const CONFIG_STALE_TIME_MS = 60 * 60_000;
 
@@ -48,4 +48,8 @@ export function useConfig(): Config | undefined {
 
 export function useSupportContacts(): Pick<Config, 'helplinePhone' | 'whatsappPhone'> {
   return useConfig() ?? defaultSupportContacts;
+}
+
+export function useSignInChannels(): Schemas['Channel'][] {
+  return useConfig()?.channels ?? ['sms'];
 }

@@ -4,6 +4,8 @@ import { api } from './client';
 import { refreshState, updateState } from './state';
 import type { Schemas } from './types';
 
+export const MAX_NAME_LENGTH = 60;
+
 /** Completes registration, renames the user or switches her role. */
 export function useUpdateMeMutation() {
   return useMutation({

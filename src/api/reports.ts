@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { clearSentReplyDraft } from '../store/reportDraftStore';
 import { api } from './client';
 import { usePaginatedQuery } from './pagination';
 import { invalidateQueries, queryClient } from './queryClient';
@@ -28,7 +29,8 @@ export function useReplyMutation(reportId: string) {
   return useMutation({
     mutationFn: (body: Schemas['ReplyInput']) =>
       api.post('/reports/{id}/replies', { path: { id: reportId }, body }),
-    onSuccess: (thread) => {
+    onSuccess: (thread, reply) => {
+      clearSentReplyDraft(reportId, reply.id);
       queryClient.setQueryData(queryKeys.report(reportId), thread);
       invalidateQueries(queryKeys.reports);
     },

@@ -1,11 +1,17 @@
 import type { ComponentType } from 'react';
 
 import { OffersScreen } from '../screens/passenger/OffersScreen';
+import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SuspendedScreen } from '../screens/support/SuspendedScreen';
 import { TabNavigator } from './TabNavigator';
 import { useFlow, type Flow } from './useFlow';
 
 const FLOW_SCREENS: Partial<Record<Flow, ComponentType>> = {
   offers: OffersScreen,
+  signIn: SignInScreen,
+  roleChoice: RoleChoiceScreen,
+  suspended: SuspendedScreen,
   passenger: TabNavigator,
   captain: TabNavigator,
   reviewer: TabNavigator,

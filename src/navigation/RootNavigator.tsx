@@ -6,6 +6,14 @@ import { MapPinScreen } from '../screens/passenger/MapPinScreen';
 import { PlaceSearchScreen } from '../screens/passenger/PlaceSearchScreen';
 import { SavedPlaceFormScreen } from '../screens/passenger/SavedPlaceFormScreen';
 import { SavedPlacesScreen } from '../screens/passenger/SavedPlacesScreen';
+import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
+import { TripDetailScreen } from '../screens/history/TripDetailScreen';
+import { TripHistoryScreen } from '../screens/history/TripHistoryScreen';
+import { HelpCenterScreen } from '../screens/support/HelpScreen';
+import { MyReportsScreen } from '../screens/support/MyReportsScreen';
+import { ReportFormScreen } from '../screens/support/ReportFormScreen';
+import { ReportSentScreen } from '../screens/support/ReportSentScreen';
+import { ReportThreadScreen } from '../screens/support/ReportThreadScreen';
 import { useFollowedTripStore } from '../store/followedTripStore';
 import { useIsRtl } from '../store/settingsStore';
 import { colors } from '../themes';
@@ -39,9 +47,8 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
 
         {/* These screens close when the flow changes. */}
         <Stack.Group navigationKey={flow}>
-          {null}
-
           {/* Sign-in */}
+          <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
 
           {/* Booking */}
           <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
@@ -57,17 +64,22 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
           {/* Account */}
 
           {/* History */}
+          <Stack.Screen name="TripHistory" component={TripHistoryScreen} />
+          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
 
           {/* Reviewer */}
         </Stack.Group>
 
         {/* These screens stay open when a trip ends, and close when a new one starts. */}
         <Stack.Group navigationKey={tripId}>
-          {null}
-
           {/* Chat */}
 
           {/* Support */}
+          <Stack.Screen name="HelpCenter" component={HelpCenterScreen} />
+          <Stack.Screen name="ReportForm" component={ReportFormScreen} />
+          <Stack.Screen name="ReportSent" component={ReportSentScreen} />
+          <Stack.Screen name="MyReports" component={MyReportsScreen} />
+          <Stack.Screen name="ReportThread" component={ReportThreadScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

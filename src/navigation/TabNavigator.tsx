@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 
 import type { Role } from '../api/types';
 import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
+import { MyRidesScreen } from '../screens/history/MyRidesScreen';
+import { HelpScreen } from '../screens/support/HelpScreen';
 import { useUser } from '../store/serverStateStore';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -15,10 +17,14 @@ type TabScreens = Partial<Record<keyof TabParamList, ComponentType>>;
 const TABS_BY_ROLE: Record<Role, TabScreens> = {
   passenger: {
     Home: PassengerHomeScreen,
-    // Home, MyRides, Help, Profile
+    MyRides: MyRidesScreen,
+    Help: HelpScreen,
+    // Profile
   },
   captain: {
-    // Home, Wallet, Performance, Help, Profile
+    // Home, Wallet, Performance
+    Help: HelpScreen,
+    // Profile
   },
   reviewer: {
     // Reports, Captains, Bonuses, Profile

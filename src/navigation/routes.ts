@@ -58,6 +58,7 @@ export type RootParamList = {
   TripDetail: { tripId: string };
   HelpCenter: undefined;
   ReportForm: { tripId?: string; category?: Schemas['ReportCategory'] } | undefined;
+  ReportSent: { reportId: string };
   MyReports: undefined;
   ReportThread: { reportId: string };
 

@@ -17,6 +17,7 @@ export const colors = {
   action: '#1F7A55',
   actionPressed: '#155C40',
   actionSoft: '#A8DDB9',
+  actionSoftClear: 'rgba(168, 221, 185, 0)',
   actionSurface: '#F1FBF5',
   actionHalo: 'rgba(31, 122, 85, 0.18)',
   price: '#155C40',

@@ -101,3 +101,9 @@ export function formatTimeAgo(instant: Instant, now: Instant = getServerNow()) {
     return i18n.t('common.time.hoursAgo', { count: Math.floor(seconds / 3600) });
   return formatDateTime(instant, now);
 }
+
+/** The time alone on the day of `now`, or else the day and time. */
+export function formatTimestamp(instant: Instant, now: Instant = getServerNow()) {
+  const isToday = getKarachiCalendar(instant).epochDay === getKarachiCalendar(now).epochDay;
+  return isToday ? formatTime(instant) : formatDateTime(instant, now);
+}

@@ -23,6 +23,8 @@ export const CATEGORY_APPEARANCES: Record<Report['category'], { icon: LucideIcon
   other: { icon: CircleEllipsis, tone: 'neutral' },
 };
 
+export const REPORT_CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as Report['category'][];
+
 export const STATUS_TONES: Record<Report['status'], Tone> = {
   open: 'neutral',
   in_review: 'pending',

@@ -2,12 +2,16 @@ export const rides = {
   title: 'My Rides',
   captainTitle: 'My trips',
   empty: {
-    title: 'No rides yet',
-    message: 'Your trips and their fares will appear here after your first ride.',
-    action: 'Book a ride',
-    captainTitle: 'No trips yet',
-    captainMessage: 'Your trips and what you earned will appear here after your first one.',
-    captainAction: 'Find requests',
+    passenger: {
+      title: 'No rides yet',
+      message: 'Your trips and their fares will appear here after your first ride.',
+      action: 'Book a ride',
+    },
+    captain: {
+      title: 'No trips yet',
+      message: 'Your trips and what you earned will appear here after your first one.',
+      action: 'Find requests',
+    },
   },
   statuses: {
     active: 'In progress',
@@ -40,12 +44,12 @@ export const rides = {
     unpaid: 'Marked as not paid',
     commission: 'Commission',
     earnings: 'You earned',
-    nothingOwed: 'No fare or commission is owed for this trip.',
-    rating: 'Your rating',
+    nothingOwed: 'You owe nothing for this trip.',
+    nothingEarned: 'There is no fare or commission for this trip.',
+    rating: 'Rating',
     rate: 'Rate this ride',
     chat: 'Chat history',
     whatsapp: 'Ask about this trip',
     bookAgain: 'Book again',
-    sosNotice: 'Feeling unsafe? SOS stays here for 30 minutes after a trip.',
   },
 };

@@ -4,12 +4,16 @@ export const rides: typeof english = {
   title: 'میرے سفر',
   captainTitle: 'میرے سفر',
   empty: {
-    title: 'ابھی کوئی سفر نہیں',
-    message: 'پہلے سفر کے بعد آپ کے سفر اور ان کے کرایے یہاں نظر آئیں گے۔',
-    action: 'سواری بک کریں',
-    captainTitle: 'ابھی کوئی سفر نہیں',
-    captainMessage: 'پہلے سفر کے بعد آپ کے سفر اور کمائی یہاں نظر آئے گی۔',
-    captainAction: 'درخواستیں دیکھیں',
+    passenger: {
+      title: 'ابھی کوئی سفر نہیں',
+      message: 'پہلے سفر کے بعد آپ کے سفر اور ان کے کرایے یہاں نظر آئیں گے۔',
+      action: 'سواری بک کریں',
+    },
+    captain: {
+      title: 'ابھی کوئی سفر نہیں',
+      message: 'پہلے سفر کے بعد آپ کے سفر اور کمائی یہاں نظر آئے گی۔',
+      action: 'درخواستیں دیکھیں',
+    },
   },
   statuses: { active: 'جاری', completed: 'مکمل', cancelled: 'منسوخ', endedEarly: 'پہلے ختم' },
   cancelledBy: {
@@ -37,12 +41,12 @@ export const rides: typeof english = {
     unpaid: 'ادا نہ ہونے کی اطلاع دی گئی',
     commission: 'کمیشن',
     earnings: 'آپ کی کمائی',
-    nothingOwed: 'اس سفر کا کوئی کرایہ یا کمیشن نہیں بنتا۔',
-    rating: 'آپ کی ریٹنگ',
+    nothingOwed: 'اس سفر کا آپ نے کچھ نہیں دینا۔',
+    nothingEarned: 'اس سفر کا کوئی کرایہ یا کمیشن نہیں بنتا۔',
+    rating: 'ریٹنگ',
     rate: 'اس سفر کو ریٹنگ دیں',
     chat: 'پرانی چیٹ',
     whatsapp: 'اس سفر کے بارے میں پوچھیں',
     bookAgain: 'دوبارہ بک کریں',
-    sosNotice: 'خطرہ محسوس ہو رہا ہے؟ ہنگامی بٹن سفر کے بعد 30 منٹ تک یہاں رہتا ہے۔',
   },
 };

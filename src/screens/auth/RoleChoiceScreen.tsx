@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { setServerError } from '../../api/errorMessage';
+import { MAX_NAME_LENGTH, useUpdateMeMutation } from '../../api/me';
+import { RoleOptions } from '../../components/auth/RoleOptions';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Checkbox } from '../../components/Checkbox';
+import { FieldError } from '../../components/FieldError';
+import { FormTextField } from '../../components/FormTextField';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useUser } from '../../store/serverStateStore';
+import type { TranslationKey } from '../../translations';
+import { createTextSchema } from '../../utils/typedInput';
+
+const formSchema = z.object({
+  activeRole: z.enum(['passenger', 'captain']),
+  name: createTextSchema(MAX_NAME_LENGTH, 'auth.role.nameRequired'),
+  isDeclared: z.boolean().refine(Boolean, 'auth.role.declarationRequired' satisfies TranslationKey),
+});
+
+export function RoleChoiceScreen() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const updateMe = useUpdateMeMutation();
+  const { signOut, isPending: isSigningOut } = useSignOut();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { activeRole: 'passenger' as const, name: user.name, isDeclared: false },
+  });
+  const serverError = form.formState.errors.root?.server?.message;
+
+  const submit = form.handleSubmit(({ activeRole, name }) =>
+    updateMe.mutate(
+      { activeRole, name, genderDeclared: 'female' },
+      { onError: (error) => setServerError(form, error) },
+    ),
+  );
+
+  return (
+    <Screen
+      gradient
+      hideBack
+      leading={<Logo />}
+      trailing={
+        <Button
+          variant="secondary"
+          compact
+          label={t('auth.role.otherNumber')}
+          pending={isSigningOut}
+          onPress={signOut}
+        />
+      }
+      footer={
+        <>
+          <FieldError message={form.formState.errors.isDeclared?.message} />
+          {!!serverError && <Banner tone="failed" message={serverError} />}
+          <Button label={t('common.continue')} pending={updateMe.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <View>
+        <Text role="heading" variant="screenTitle">
+          {t('auth.role.title')}
+        </Text>
+        <Text color="textSecondary">{t('auth.role.subtitle')}</Text>
+      </View>
+      <Controller
+        control={form.control}
+        name="activeRole"
+        render={({ field }) => <RoleOptions value={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('auth.role.name')}
+        hint={t('auth.role.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <Controller
+        control={form.control}
+        name="isDeclared"
+        render={({ field }) => (
+          <Checkbox
+            label={t('auth.role.declaration')}
+            checked={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
