@@ -1175,6 +1175,7 @@ components:
         - PHOTO_INVALID
         - PHOTO_TOO_LARGE
         - TOPUP_AMOUNT_OUT_OF_RANGE
+        - TOPUP_PENDING_LIMIT_REACHED
         - PROVIDER_UNAVAILABLE
         - BONUS_PERIOD_INVALID
         - REPORT_NOT_FOUND
@@ -1800,6 +1801,7 @@ components:
         - wrong_pin
         - cancelled
         - expired
+        - amount_mismatch
         - provider_error
     Wallet:
       type: object

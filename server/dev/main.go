@@ -56,6 +56,7 @@ func runServer(ctx context.Context) error {
 		Log:               log,
 		SMS:               loggingSender{routes.sms},
 		NewNotifier:       routes.notifier.connectBus,
+		WalletProviders:   fixture.BuildProviders(approvingProvider{fixture.NewWalletProvider()}),
 		ExtendRouter:      routes.register,
 		CheckSocketOrigin: isLocalRequest,
 	})

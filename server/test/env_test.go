@@ -22,6 +22,7 @@ import (
 	"saheli/server/internal/calendar"
 	"saheli/server/internal/config"
 	"saheli/server/internal/database"
+	"saheli/server/internal/payment"
 	"saheli/server/internal/realtime"
 	"saheli/server/test/apiclient"
 	"saheli/server/test/fixture"
@@ -37,6 +38,9 @@ type testEnv struct {
 	clock      *clockwork.FakeClock
 	sms        *fixture.SMSSender
 	phoneCount *atomic.Int32
+
+	fakeProvider    *fixture.WalletProvider
+	walletProviders payment.Providers
 
 	db        *gorm.DB
 	app       *app.App
@@ -65,6 +69,8 @@ func newTestEnv(t *testing.T) *testEnv {
 		sms:        fixture.NewSMSSender(),
 		phoneCount: new(atomic.Int32),
 	}
+	env.fakeProvider = fixture.NewWalletProvider()
+	env.walletProviders = fixture.BuildProviders(env.fakeProvider)
 	return env.startInstance(t)
 }
 
@@ -81,6 +87,8 @@ func (env *testEnv) startInstance(t *testing.T) *testEnv {
 		Log:         log,
 		SMS:         env.sms,
 		NewNotifier: realtime.NewSocketNotifier,
+
+		WalletProviders: env.walletProviders,
 	})
 	require.NoError(t, err)
 

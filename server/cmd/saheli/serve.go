@@ -14,6 +14,7 @@ import (
 	"saheli/server/internal/app"
 	"saheli/server/internal/config"
 	"saheli/server/internal/database"
+	"saheli/server/internal/payment"
 	"saheli/server/internal/realtime"
 	"saheli/server/internal/sms"
 )
@@ -21,7 +22,8 @@ import (
 func runServer(ctx context.Context) error {
 	settings, settingsError := config.Load(env.ToMap(os.Environ()))
 	sender, senderError := loadSMTPSender()
-	if err := errors.Join(settingsError, senderError); err != nil {
+	providers, providersError := payment.LoadProviders(env.ToMap(os.Environ()))
+	if err := errors.Join(settingsError, senderError, providersError); err != nil {
 		return fmt.Errorf("invalid configuration:\n%w", err)
 	}
 
@@ -42,6 +44,8 @@ func runServer(ctx context.Context) error {
 		Log:         log,
 		SMS:         sender,
 		NewNotifier: realtime.NewSocketNotifier,
+
+		WalletProviders: providers,
 	})
 	if err != nil {
 		return err

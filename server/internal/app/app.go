@@ -16,11 +16,13 @@ import (
 	"saheli/server/internal/config"
 	"saheli/server/internal/httpapi"
 	"saheli/server/internal/membership"
+	"saheli/server/internal/payment"
 	"saheli/server/internal/placeimport"
 	"saheli/server/internal/places"
 	"saheli/server/internal/realtime"
 	"saheli/server/internal/sms"
 	"saheli/server/internal/support"
+	"saheli/server/internal/wallet"
 )
 
 // Dependencies holds what differs between production, development and tests.
@@ -30,6 +32,8 @@ type Dependencies struct {
 	Log         *slog.Logger
 	SMS         sms.Sender
 	NewNotifier func(bus *realtime.Bus) realtime.Notifier
+
+	WalletProviders payment.Providers
 
 	// ExtendRouter and CheckSocketOrigin are nil unless a browser calls the API.
 	ExtendRouter      func(engine *gin.Engine)
@@ -77,6 +81,11 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		Membership: &membership.Service{DB: db, Events: bus},
 
 		Auth: authService,
+
+		Wallet: &wallet.Service{
+			DB: db, Clock: clock, Log: log, Events: bus,
+			Providers: dependencies.WalletProviders, Charges: wallet.NewChargeQueue(),
+		},
 
 		Support: supportService,
 		Places:  placeIndex,

@@ -24,6 +24,7 @@ const (
 // RunWorkers runs the continuous background work until ctx ends, then closes the sockets.
 func (a *App) RunWorkers(ctx context.Context) {
 	var workers sync.WaitGroup
+	workers.Go(func() { a.Services.Wallet.RunCharges(ctx) })
 	workers.Go(func() { a.bus.RunPublisher(ctx) })
 	workers.Go(func() { a.bus.RunListener(ctx, a.Services.Config.Database.URL) })
 	workers.Wait()

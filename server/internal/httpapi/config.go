@@ -5,6 +5,7 @@ import (
 
 	"saheli/server/internal/apigen"
 	"saheli/server/internal/fare"
+	"saheli/server/internal/wallet"
 )
 
 func (h *Handlers) GetConfig(context.Context, apigen.GetConfigRequestObject) (apigen.GetConfigResponseObject, error) {
@@ -23,9 +24,9 @@ func (h *Handlers) GetConfig(context.Context, apigen.GetConfigRequestObject) (ap
 		MinimumCaptainAge: h.Config.MinimumCaptainAge,
 		MinimumBalance:    h.Config.MinimumBalance,
 
-		WalletProviders: []apigen.WalletProvider{},
-		MinimumTopup:    100,
-		MaximumTopup:    25_000,
+		WalletProviders: h.Wallet.ListProviders(),
+		MinimumTopup:    wallet.MinimumTopup,
+		MaximumTopup:    wallet.MaximumTopup,
 
 		MatchRadiusM:     5000,
 		OfferDurationS:   30,

@@ -19,6 +19,7 @@ import (
 	"saheli/server/internal/membership"
 	"saheli/server/internal/places"
 	"saheli/server/internal/support"
+	"saheli/server/internal/wallet"
 )
 
 func init() {
@@ -39,6 +40,8 @@ type Handlers struct {
 	Membership *membership.Service
 
 	Auth *auth.Service
+
+	Wallet *wallet.Service
 
 	Support *support.Service
 	Places  *places.Index
@@ -84,5 +87,6 @@ func registerGeneratedRoutes(api gin.IRouter, handlers *Handlers) {
 
 // registerPlainRoutes registers the operations tagged plain, which validate their own input.
 func registerPlainRoutes(api gin.IRouter, handlers *Handlers) {
+	api.Match([]string{http.MethodGet, http.MethodPost}, "/wallet/callbacks/:provider", handlers.receiveWalletCallback)
 	api.GET("/ws", gin.WrapH(handlers.Socket))
 }

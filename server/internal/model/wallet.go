@@ -16,18 +16,19 @@ type Wallet struct {
 
 // WalletTransaction is one ledger row. Amount is negative for a debit.
 type WalletTransaction struct {
-	ID          uuid.UUID
-	CaptainID   uuid.UUID
-	Type        apigen.TransactionType
-	Amount      int
-	Status      apigen.TransactionStatus
-	Provider    *apigen.WalletProvider
-	ProviderRef *string
-	Failure     *apigen.TopupFailure
-	TripID      *uuid.UUID
-	BonusID     *uuid.UUID
-	Note        *string
-	CreatedAt   time.Time
+	ID            uuid.UUID
+	CaptainID     uuid.UUID
+	Type          apigen.TransactionType
+	Amount        int
+	Status        apigen.TransactionStatus
+	Provider      *apigen.WalletProvider
+	ProviderRef   *string
+	Failure       *apigen.TopupFailure
+	NextInquiryAt *time.Time
+	TripID        *uuid.UUID
+	BonusID       *uuid.UUID
+	Note          *string
+	CreatedAt     time.Time
 }
 
 // Bonus pays Reward once to each captain who completes TargetTrips in its period.

@@ -66,6 +66,8 @@ const codes: Record<ApiErrorCode, string> = {
   PHOTO_INVALID: 'We could not read that photo. Please choose another.',
   PHOTO_TOO_LARGE: 'That photo is too large. Please choose a smaller one.',
   TOPUP_AMOUNT_OUT_OF_RANGE: 'Top up between Rs {{minimum, number}} and Rs {{maximum, number}}.',
+  TOPUP_PENDING_LIMIT_REACHED:
+    'Your earlier top-ups are still waiting. Approve them on your phone, or try again in a few minutes.',
   PROVIDER_UNAVAILABLE: 'That wallet service is not available right now. Try the other one.',
   BONUS_PERIOD_INVALID: 'The bonus must end after it starts.',
   REPORT_NOT_FOUND: 'We could not find this report.',

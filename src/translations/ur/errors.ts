@@ -70,7 +70,9 @@ export const errors: typeof english = {
     PHOTO_TOO_LARGE: 'یہ تصویر بہت بڑی ہے۔ چھوٹی تصویر چنیں۔',
     TOPUP_AMOUNT_OUT_OF_RANGE:
       '{{minimum, number}} سے {{maximum, number}} روپے کے درمیان رقم ڈالیں۔',
-    PROVIDER_UNAVAILABLE: 'یہ والٹ سروس ابھی دستیاب نہیں۔ دوسری سروس آزمائیں۔',
+    TOPUP_PENDING_LIMIT_REACHED:
+    'آپ کی پچھلی ادائیگیاں ابھی باقی ہیں۔ انہیں اپنے فون پر منظور کریں، یا چند منٹ بعد کوشش کریں۔',
+  PROVIDER_UNAVAILABLE: 'یہ والٹ سروس ابھی دستیاب نہیں۔ دوسری سروس آزمائیں۔',
     BONUS_PERIOD_INVALID: 'بونس کی آخری تاریخ شروع کی تاریخ کے بعد ہونی چاہیے۔',
     REPORT_NOT_FOUND: 'یہ رپورٹ ہمیں نہیں ملی۔',
     REPORT_REOPEN_EXPIRED: 'یہ رپورٹ بند ہوئے 7 دن سے زیادہ ہو گئے ہیں۔ نئی رپورٹ بھیجیں۔',
