@@ -14,6 +14,8 @@ import { MyReportsScreen } from '../screens/support/MyReportsScreen';
 import { ReportFormScreen } from '../screens/support/ReportFormScreen';
 import { ReportSentScreen } from '../screens/support/ReportSentScreen';
 import { ReportThreadScreen } from '../screens/support/ReportThreadScreen';
+import { TopupScreen } from '../screens/wallet/TopupScreen';
+import { TopupStatusScreen } from '../screens/wallet/TopupStatusScreen';
 import { useFollowedTripStore } from '../store/followedTripStore';
 import { useIsRtl } from '../store/settingsStore';
 import { colors } from '../themes';
@@ -60,6 +62,8 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
           {/* Trip */}
 
           {/* Wallet */}
+          <Stack.Screen name="Topup" component={TopupScreen} />
+          <Stack.Screen name="TopupStatus" component={TopupStatusScreen} />
 
           {/* Account */}
 

@@ -5,6 +5,7 @@ import type { Role } from '../api/types';
 import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
 import { MyRidesScreen } from '../screens/history/MyRidesScreen';
 import { HelpScreen } from '../screens/support/HelpScreen';
+import { WalletScreen } from '../screens/wallet/WalletScreen';
 import { useUser } from '../store/serverStateStore';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -22,8 +23,9 @@ const TABS_BY_ROLE: Record<Role, TabScreens> = {
     // Profile
   },
   captain: {
-    // Home, Wallet, Performance
+    Wallet: WalletScreen,
     Help: HelpScreen,
+    // Home, Wallet, Performance
     // Profile
   },
   reviewer: {

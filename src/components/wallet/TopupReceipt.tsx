@@ -1,0 +1,95 @@
+import Check from 'lucide-react-native/icons/check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { WalletTransaction } from '../../api/wallet';
+import { getServerNow } from '../../store/serverClock';
+import { useServerState } from '../../store/serverStateStore';
+import { colors, spacing } from '../../themes';
+import { i18n } from '../../translations';
+import { formatDateTime } from '../../utils/dates';
+import { formatMoney } from '../../utils/format';
+import { ListCard } from '../Card';
+import { IconTile } from '../IconTile';
+import { Money } from '../Money';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+const STATUS_ICONS = { pending: Smartphone, success: Check, failed: X };
+
+function describeOutcome(
+  { status, failure = 'provider_error' }: WalletTransaction,
+  provider: string,
+) {
+  const key =
+    status === 'failed'
+      ? (`wallet.failures.${failure}` as const)
+      : (`wallet.receipt.${status}` as const);
+  return { title: i18n.t(`${key}.title`), message: i18n.t(`${key}.message`, { provider }) };
+}
+
+export function TopupReceipt({ topup }: { topup: WalletTransaction }) {
+  const { t } = useTranslation();
+  const balance = useServerState((state) => state.captain?.balance) ?? 0;
+  const { status, amount, providerRef, createdAt } = topup;
+  const provider = topup.provider ? t(`wallet.providers.${topup.provider}`) : '';
+  const { title, message } = describeOutcome(topup, provider);
+
+  return (
+    <>
+      <View aria-live="polite" style={styles.outcome}>
+        <IconTile icon={STATUS_ICONS[status]} tone={status} size={76} round />
+        <Money
+          amount={amount}
+          variant="figureHero"
+          color={status === 'success' ? 'price' : 'text'}
+        />
+        <Text role="heading" variant="sheetTitle" centered>
+          {title}
+        </Text>
+        <Text color="textSecondary" centered>
+          {message}
+        </Text>
+        {status === 'pending' && (
+          <ActivityIndicator aria-label={t('wallet.statuses.pending')} color={colors.action} />
+        )}
+      </View>
+      <ListCard>
+        <ReceiptRow label={t('wallet.topup.provider')} value={provider} />
+        <ReceiptRow
+          label={t('wallet.receipt.time')}
+          value={formatDateTime(createdAt, getServerNow())}
+        />
+        {!!providerRef && <ReceiptRow label={t('wallet.receipt.reference')} value={providerRef} />}
+        <ReceiptRow label={t('wallet.receipt.balance')} value={formatMoney(balance)} />
+      </ListCard>
+    </>
+  );
+}
+
+function ReceiptRow({ label, value }: { label: string; value: string }) {
+  return (
+    <Row spread wrap style={styles.row}>
+      <Text variant="secondary" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="secondaryBold" selectable>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  row: { paddingVertical: spacing.md },
+});
