@@ -21,7 +21,7 @@ export function useTopupForm(config: Config, onCreated: (transactionId: string) 
     resolver: zodResolver(createTopupSchema(config)),
     defaultValues: draft ?? {
       amount: DEFAULT_AMOUNT,
-      provider: config.walletProviders[0],
+      provider: config.walletProviders[0] ?? 'jazzcash',
       phone: formatPhone(user.phone),
       cnicLast6: '',
     },
