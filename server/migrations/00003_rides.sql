@@ -25,6 +25,13 @@ CREATE UNIQUE INDEX ride_requests_one_open_per_passenger ON ride_requests (passe
 CREATE INDEX ride_requests_open_by_cell ON ride_requests (pickup_cell) WHERE status = 'open';
 CREATE INDEX ride_requests_by_passenger ON ride_requests (passenger_id);
 
+-- The captains who hold the card of an open request. Losing the rows in a crash only resends cards.
+CREATE UNLOGGED TABLE request_recipients (
+    request_id uuid NOT NULL,
+    captain_id uuid NOT NULL,
+    PRIMARY KEY (request_id, captain_id)
+);
+
 CREATE TABLE offers (
     id         uuid PRIMARY KEY,
     request_id uuid NOT NULL REFERENCES ride_requests,
@@ -66,6 +73,7 @@ CREATE UNIQUE INDEX trips_one_active_per_passenger ON trips (passenger_id) WHERE
 CREATE UNIQUE INDEX trips_one_active_per_captain ON trips (captain_id) WHERE ended_at IS NULL;
 CREATE INDEX trips_by_passenger ON trips (passenger_id, created_at, id);
 CREATE INDEX trips_by_captain ON trips (captain_id, created_at, id);
+CREATE INDEX trips_ended_by_passenger ON trips (passenger_id, ended_at) WHERE ended_at IS NOT NULL;
 CREATE INDEX trips_ended_by_captain ON trips (captain_id, ended_at) WHERE ended_at IS NOT NULL;
 
 CREATE TABLE location_pings (

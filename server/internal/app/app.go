@@ -20,8 +20,11 @@ import (
 	"saheli/server/internal/placeimport"
 	"saheli/server/internal/places"
 	"saheli/server/internal/realtime"
+	"saheli/server/internal/ride"
 	"saheli/server/internal/sms"
 	"saheli/server/internal/support"
+	"saheli/server/internal/tracking"
+	"saheli/server/internal/trip"
 	"saheli/server/internal/wallet"
 )
 
@@ -54,9 +57,21 @@ type App struct {
 func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	db, clock, log := dependencies.DB, dependencies.Clock, dependencies.Log
 	hub := realtime.NewHub()
-	bus := realtime.NewBus(db, hub, log)
+	assignments := tracking.NewAssignmentCache()
+	bus := realtime.NewBus(db, hub, assignments, log)
 	placeIndex := places.NewIndex()
 	notifier := dependencies.NewNotifier(bus)
+	transactor := realtime.Transactor{DB: db, Bus: bus, Notifier: notifier}
+
+	trackingService := &tracking.Service{DB: db, Clock: clock, Log: log, Events: bus, Assignments: assignments}
+	trips := &trip.Service{
+		DB: db, Clock: clock, Transactor: transactor, Places: placeIndex,
+		RouteModel: settings.RouteModel, MinimumBalance: settings.MinimumBalance, PublicURL: settings.PublicURL,
+	}
+	rides := &ride.Service{
+		DB: db, Clock: clock, Transactor: transactor, Places: placeIndex, Trips: trips,
+		RouteModel: settings.RouteModel, Rates: settings.Rates, MinimumBalance: settings.MinimumBalance,
+	}
 
 	supportService := &support.Service{
 		DB: db, Clock: clock, Events: bus, Notifier: notifier, SMS: dependencies.SMS, OnCallPhone: settings.OnCallPhone,
@@ -75,12 +90,15 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 			Hub: hub, Clock: clock, Log: log,
 			CheckOrigin: dependencies.CheckSocketOrigin,
 			Identify:    authService.IdentifySocket,
+			RecordPing:  trackingService.RecordPing,
 		},
 
 		Accounts:   accounts,
 		Membership: &membership.Service{DB: db, Events: bus},
 
 		Auth: authService,
+
+		Rides: rides, Trips: trips, Tracking: trackingService,
 
 		Wallet: &wallet.Service{
 			DB: db, Clock: clock, Log: log, Events: bus,

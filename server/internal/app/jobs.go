@@ -11,6 +11,11 @@ func (a *App) ListJobs() []jobs.Job {
 	services := a.Services
 	return []jobs.Job{
 		{Name: "reconcile top-ups", Interval: time.Second, Run: services.Wallet.ReconcileTopups},
+		{Name: "expire offers", Interval: time.Second, Run: services.Rides.ExpireOffers},
+		{Name: "expire requests", Interval: time.Second, Run: services.Rides.ExpireRequests},
+		{Name: "dispatch requests", Interval: 5 * time.Second, Run: services.Rides.DispatchOpenRequests},
+		{Name: "evict expired assignments", Interval: time.Minute, Run: services.Tracking.EvictExpiredAssignments},
+		{Name: "delete old pings", Interval: time.Hour, Run: services.Tracking.DeleteOldPings},
 		{Name: "close revoked sockets", Interval: time.Minute, Run: services.Auth.CloseRevokedSockets},
 		{Name: "delete expired sessions", Interval: time.Hour, Run: services.Auth.DeleteExpired},
 		{Name: "load imported places", Interval: 10 * time.Second, Run: a.placeLoader.Refresh},

@@ -27,6 +27,7 @@ func (a *App) RunWorkers(ctx context.Context) {
 	workers.Go(func() { a.Services.Wallet.RunCharges(ctx) })
 	workers.Go(func() { a.bus.RunPublisher(ctx) })
 	workers.Go(func() { a.bus.RunListener(ctx, a.Services.Config.Database.URL) })
+	workers.Go(func() { a.Services.Tracking.RunFlusher(ctx) })
 	workers.Wait()
 	a.hub.CloseAll()
 }

@@ -3,15 +3,20 @@ package captain
 
 import (
 	"fmt"
+	"net/http"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"saheli/server/internal/apigen"
+	"saheli/server/internal/apperror"
 	"saheli/server/internal/database"
 	"saheli/server/internal/model"
 	"saheli/server/internal/upload"
 )
+
+// ErrNotApproved refuses an action that requires an approved application.
+var ErrNotApproved = apperror.New(http.StatusForbidden, "CAPTAIN_NOT_APPROVED", "captain application is not approved")
 
 // Record is a captain's profile with her current vehicle.
 type Record struct {

@@ -42,3 +42,13 @@ func IsUniqueViolation(err error, constraintName string) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && postgresError.Code == uniqueViolationCode && postgresError.ConstraintName == constraintName
 }
+
+// ExecAll runs statements in order, each with value as its only parameter, until one fails.
+func ExecAll(tx *gorm.DB, value any, statements ...string) error {
+	for _, statement := range statements {
+		if err := tx.Exec(statement, value).Error; err != nil {
+			return err
+		}
+	}
+	return nil
+}

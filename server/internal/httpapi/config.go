@@ -5,6 +5,8 @@ import (
 
 	"saheli/server/internal/apigen"
 	"saheli/server/internal/fare"
+	"saheli/server/internal/ride"
+	"saheli/server/internal/trip"
 	"saheli/server/internal/wallet"
 )
 
@@ -28,10 +30,10 @@ func (h *Handlers) GetConfig(context.Context, apigen.GetConfigRequestObject) (ap
 		MinimumTopup:    wallet.MinimumTopup,
 		MaximumTopup:    wallet.MaximumTopup,
 
-		MatchRadiusM:     5000,
-		OfferDurationS:   30,
-		RequestDurationS: 180,
-		NoShowWaitS:      300,
+		MatchRadiusM:     ride.MatchRadiusM,
+		OfferDurationS:   int(ride.OfferDuration.Seconds()),
+		RequestDurationS: int(ride.RequestDuration.Seconds()),
+		NoShowWaitS:      int(trip.NoShowWait.Seconds()),
 	}, nil
 }
 

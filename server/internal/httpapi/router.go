@@ -18,7 +18,10 @@ import (
 	"saheli/server/internal/config"
 	"saheli/server/internal/membership"
 	"saheli/server/internal/places"
+	"saheli/server/internal/ride"
 	"saheli/server/internal/support"
+	"saheli/server/internal/tracking"
+	"saheli/server/internal/trip"
 	"saheli/server/internal/wallet"
 )
 
@@ -40,6 +43,10 @@ type Handlers struct {
 	Membership *membership.Service
 
 	Auth *auth.Service
+
+	Rides    *ride.Service
+	Trips    *trip.Service
+	Tracking *tracking.Service
 
 	Wallet *wallet.Service
 

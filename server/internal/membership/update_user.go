@@ -17,10 +17,7 @@ import (
 	"saheli/server/internal/realtime"
 )
 
-var (
-	errRegistrationIncomplete = apperror.New(http.StatusBadRequest, "REGISTRATION_INCOMPLETE", "registration requires name, genderDeclared and activeRole")
-	errCaptainNotApproved     = apperror.New(http.StatusForbidden, "CAPTAIN_NOT_APPROVED", "captain application is not approved")
-)
+var errRegistrationIncomplete = apperror.New(http.StatusBadRequest, "REGISTRATION_INCOMPLETE", "registration requires name, genderDeclared and activeRole")
 
 // UpdateUser completes registration, renames the user or switches her role. It
 // returns REGISTRATION_INCOMPLETE, FORBIDDEN, CAPTAIN_NOT_APPROVED,
@@ -75,7 +72,7 @@ func switchRole(tx *gorm.DB, user *model.User, role apigen.Role) error {
 			return err
 		}
 		if record == nil || record.GetStatus(*user) != apigen.CaptainStatusApproved {
-			return errCaptainNotApproved
+			return captain.ErrNotApproved
 		}
 	}
 	user.ActiveRole = &role

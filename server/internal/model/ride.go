@@ -21,6 +21,11 @@ func (l Location) Point() geo.Point {
 	return geo.Point{Lat: l.Lat, Lng: l.Lng}
 }
 
+// NewView returns the exact location.
+func (l Location) NewView() apigen.Location {
+	return apigen.Location{Lat: l.Lat, Lng: l.Lng, Address: l.Address}
+}
+
 // RideRequest is a booking. It also holds the route of the trip that results from it.
 type RideRequest struct {
 	ID           uuid.UUID
@@ -80,6 +85,14 @@ func (t Trip) OtherPartyID(userID uuid.UUID) uuid.UUID {
 		return t.CaptainID
 	}
 	return t.PassengerID
+}
+
+// GetRole returns the role of a participant in the trip.
+func (t Trip) GetRole(userID uuid.UUID) apigen.Role {
+	if userID == t.PassengerID {
+		return apigen.RolePassenger
+	}
+	return apigen.RoleCaptain
 }
 
 // LocationPing is a captain's position during a trip.

@@ -23,11 +23,12 @@ const (
 	maxPendingCount = 50_000
 )
 
-// envelope addresses a frame, or the revocation of a session, to one recipient.
+// envelope carries a frame, the revocation of a session, or a cache invalidation, for one recipient.
 type envelope struct {
 	RecipientID      uuid.UUID       `json:"r"`
 	Frame            json.RawMessage `json:"f,omitempty"`
 	RevokedSessionID uuid.UUID       `json:"s,omitzero"`
+	IsInvalidation   bool            `json:"c,omitempty"`
 }
 
 // batch is the payload of one NOTIFY.
@@ -36,10 +37,17 @@ type batch struct {
 	Envelopes  []envelope `json:"e"`
 }
 
+// UserCache is an instance's in-memory copy of data about users.
+type UserCache interface {
+	Evict(userID uuid.UUID)
+	Clear()
+}
+
 // Bus delivers to this instance's sockets at once, and to other instances in batches.
 type Bus struct {
 	db         *gorm.DB
 	hub        *Hub
+	cache      UserCache
 	log        *slog.Logger
 	instanceID uuid.UUID
 
@@ -48,8 +56,8 @@ type Bus struct {
 }
 
 // NewBus returns a bus that reaches other instances while RunPublisher and RunListener run.
-func NewBus(db *gorm.DB, hub *Hub, log *slog.Logger) *Bus {
-	return &Bus{db: db, hub: hub, log: log, instanceID: uuid.New()}
+func NewBus(db *gorm.DB, hub *Hub, cache UserCache, log *slog.Logger) *Bus {
+	return &Bus{db: db, hub: hub, cache: cache, log: log, instanceID: uuid.New()}
 }
 
 // Publish sends event to a user id or to Reviewers without blocking. Call it
@@ -63,8 +71,21 @@ func (b *Bus) CloseSession(userID, sessionID uuid.UUID) {
 	b.send(envelope{RecipientID: userID, RevokedSessionID: sessionID})
 }
 
+// InvalidateUser evicts userID from the UserCache of every instance.
+func (b *Bus) InvalidateUser(userID uuid.UUID) {
+	b.send(envelope{RecipientID: userID, IsInvalidation: true})
+}
+
+func (b *Bus) deliver(message envelope) {
+	if message.IsInvalidation {
+		b.cache.Evict(message.RecipientID)
+	} else {
+		b.hub.deliver(message)
+	}
+}
+
 func (b *Bus) send(message envelope) {
-	b.hub.deliver(message)
+	b.deliver(message)
 
 	if len(message.Frame)+envelopeOverhead > maxBatchBytes {
 		message.Frame = encodeEvent(stateStaleEvent)

@@ -42,13 +42,14 @@ func (h notificationHandler) HandleNotification(_ context.Context, notification 
 		return nil
 	}
 	for _, message := range received.Envelopes {
-		h.bus.hub.deliver(message)
+		h.bus.deliver(message)
 	}
 	return nil
 }
 
 // HandleBacklog runs after each connection. Events sent before it were lost, so clients refetch.
 func (h notificationHandler) HandleBacklog(context.Context, string, *pgx.Conn) error {
+	h.bus.cache.Clear()
 	frame := encodeEvent(stateStaleEvent)
 	h.bus.hub.forEachConnection(func(c *connection) { c.enqueue(frame) })
 	return nil

@@ -1,0 +1,107 @@
+package tracking
+
+import (
+	"context"
+	"maps"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"saheli/server/internal/realtime"
+)
+
+// assignmentLifetime bounds the effect of an invalidation that was lost with its instance.
+const assignmentLifetime = 30 * time.Second
+
+// assignment decides whether a captain's ping is accepted, and who receives it.
+// TripID and PassengerID are uuid.Nil unless she is on a trip.
+type assignment struct {
+	Online      bool
+	TripID      uuid.UUID
+	PassengerID uuid.UUID
+}
+
+type assignmentEntry struct {
+	load      func() (assignment, error)
+	expiresAt time.Time
+
+	mutex            sync.Mutex
+	latestRecordedAt time.Time
+}
+
+// advance records the time of a ping, and reports whether no newer ping preceded it.
+func (e *assignmentEntry) advance(recordedAt time.Time) bool {
+	e.mutex.Lock()
+	defer e.mutex.Unlock()
+	if recordedAt.Before(e.latestRecordedAt) {
+		return false
+	}
+	e.latestRecordedAt = recordedAt
+	return true
+}
+
+// AssignmentCache saves a query per ping. It implements realtime.UserCache.
+type AssignmentCache struct {
+	mutex   sync.Mutex
+	entries map[uuid.UUID]*assignmentEntry
+}
+
+// NewAssignmentCache returns an empty cache.
+func NewAssignmentCache() *AssignmentCache {
+	return &AssignmentCache{entries: map[uuid.UUID]*assignmentEntry{}}
+}
+
+// Evict makes the next ping of captainID read the database.
+func (c *AssignmentCache) Evict(captainID uuid.UUID) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	delete(c.entries, captainID)
+}
+
+// Clear evicts every captain.
+func (c *AssignmentCache) Clear() {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	clear(c.entries)
+}
+
+// getEntry stores a new entry before its query runs, so an eviction during the query discards the result.
+func (c *AssignmentCache) getEntry(db *gorm.DB, captainID uuid.UUID, now time.Time) *assignmentEntry {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	entry := c.entries[captainID]
+	if entry == nil || !now.Before(entry.expiresAt) {
+		entry = &assignmentEntry{
+			load:      sync.OnceValues(func() (assignment, error) { return loadAssignment(db, captainID) }),
+			expiresAt: now.Add(assignmentLifetime),
+		}
+		c.entries[captainID] = entry
+	}
+	return entry
+}
+
+// InvalidateAssignment must follow each change to a captain's availability or active trip.
+func InvalidateAssignment(events *realtime.Batch, captainID uuid.UUID) {
+	events.Defer(func(bus *realtime.Bus) { bus.InvalidateUser(captainID) })
+}
+
+// EvictExpiredAssignments frees the entries of captains who have stopped sending pings.
+func (s *Service) EvictExpiredAssignments(context.Context) error {
+	now, cache := s.Clock.Now(), s.Assignments
+	cache.mutex.Lock()
+	defer cache.mutex.Unlock()
+	maps.DeleteFunc(cache.entries, func(_ uuid.UUID, entry *assignmentEntry) bool { return !now.Before(entry.expiresAt) })
+	return nil
+}
+
+func loadAssignment(db *gorm.DB, captainID uuid.UUID) (assignment, error) {
+	var current assignment
+	err := db.Raw(`
+		SELECT online, trips.id AS trip_id, passenger_id
+		FROM captain_availabilities AS availability
+		LEFT JOIN trips ON trips.captain_id = availability.captain_id AND ended_at IS NULL
+		WHERE availability.captain_id = $1`, captainID).Scan(&current).Error
+	return current, err
+}

@@ -1,0 +1,114 @@
+package test
+
+import (
+	"fmt"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"saheli/server/internal/apigen"
+	"saheli/server/internal/geo"
+)
+
+// The route from ridePickup to rideDropoff takes 10 km and 20 minutes, so a car is estimated at Rs 460.
+var (
+	ridePickup   = geo.Point{Lat: 33.7112, Lng: 73.0403}
+	rideDropoff  = geo.Offset(ridePickup, 210, 10000/1.35)
+	captainStart = geo.Offset(ridePickup, 45, 1000)
+)
+
+// testRide is a trip with its two participants. trip is the passenger's view at acceptance.
+type testRide struct {
+	passenger actor
+	captain   actor
+	trip      apigen.Trip
+}
+
+// buildRequestInput returns a request for a car at Rs 500.
+func buildRequestInput() apigen.RideRequestInput {
+	return apigen.RideRequestInput{
+		ID:          uuid.New(),
+		Pickup:      apigen.Location{Lat: ridePickup.Lat, Lng: ridePickup.Lng, Address: "House 12, Street 30"},
+		Dropoff:     apigen.Location{Lat: rideDropoff.Lat, Lng: rideDropoff.Lng, Address: "Flat 7, Gulberg Heights"},
+		VehicleType: apigen.VehicleTypeCar,
+		OfferedFare: 500,
+		PickupNote:  new("Gate 2"),
+	}
+}
+
+func (a actor) getState(t *testing.T) apigen.State {
+	t.Helper()
+	return mustCall[apigen.State](t, a, "GET", "/me/state", nil)
+}
+
+func (a actor) goOnline(t *testing.T, point geo.Point) {
+	t.Helper()
+	require.NoError(t, a.call(t, "PUT", "/captain/availability", object{"online": true, "lat": point.Lat, "lng": point.Lng}))
+}
+
+func (a actor) createRequest(t *testing.T) apigen.RideRequest {
+	t.Helper()
+	return mustCall[apigen.RideRequest](t, a, "POST", "/requests", buildRequestInput())
+}
+
+// sendOffer puts the captain online at captainStart, and offers the passenger's fare.
+func (a actor) sendOffer(t *testing.T, request apigen.RideRequest) apigen.Offer {
+	t.Helper()
+	a.goOnline(t, captainStart)
+	return mustCall[apigen.Offer](t, a, "POST", fmt.Sprintf("/requests/%s/offers", request.ID), object{"price": request.OfferedFare})
+}
+
+// sendPing returns once the ping is stored.
+func (env *testEnv) sendPing(t *testing.T, captain actor, point geo.Point) {
+	t.Helper()
+	require.NoError(t, captain.call(t, "POST", "/captain/pings", apigen.PingInput{Lat: point.Lat, Lng: point.Lng}))
+	require.NoError(t, env.app.Services.Tracking.FlushPings(t.Context()))
+}
+
+// createRide returns a trip at Rs 500 between two new users, in the stage status.
+func (env *testEnv) createRide(t *testing.T, status apigen.TripStatus) testRide {
+	t.Helper()
+	return startRide(t, env.createPassenger(t), env.createCaptain(t), status)
+}
+
+// startRide books a trip at Rs 500 and advances it to the stage status.
+func startRide(t *testing.T, passenger, captain actor, status apigen.TripStatus) testRide {
+	t.Helper()
+	offer := captain.sendOffer(t, passenger.createRequest(t))
+	trip := mustCall[apigen.Trip](t, passenger, "POST", fmt.Sprintf("/offers/%s/accept", offer.ID), nil)
+	ride := testRide{passenger: passenger, captain: captain, trip: trip}
+	ride.advanceTo(t, status)
+	return ride
+}
+
+// getPath returns /trips/{id} followed by suffix.
+func (r testRide) getPath(suffix string) string {
+	return "/trips/" + r.trip.ID.String() + suffix
+}
+
+// advanceTo sends every stage up to status. The server ignores those already reached.
+func (r testRide) advanceTo(t *testing.T, status apigen.TripStatus) {
+	t.Helper()
+	reached := apigen.TripStatusHeading
+	for _, next := range []apigen.TripStatus{apigen.TripStatusArrived, apigen.TripStatusOnTrip, apigen.TripStatusCompleted} {
+		if reached == status {
+			return
+		}
+		require.NoError(t, r.sendStage(t, next))
+		reached = next
+	}
+}
+
+func (r testRide) sendStage(t *testing.T, status apigen.TripStatus) error {
+	return r.captain.call(t, "POST", r.getPath("/stage"), object{"status": status})
+}
+
+func (r testRide) cancel(t *testing.T, caller actor, reason apigen.CancelReason) error {
+	return caller.call(t, "POST", r.getPath("/cancel"), object{"reason": reason})
+}
+
+func (r testRide) getTrip(t *testing.T, viewer actor) apigen.Trip {
+	t.Helper()
+	return mustCall[apigen.Trip](t, viewer, "GET", r.getPath(""), nil)
+}
