@@ -6,6 +6,7 @@ type PaginatedQueryOptions<P extends Page> = {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<P>;
   enabled?: boolean;
+  staleTime?: number;
   refetchInterval?: number | false;
 };
 

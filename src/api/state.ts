@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { storeCaptainPosition } from '../store/captainPositionStore';
 import { syncServerClock } from '../store/serverClock';
 import { getServerState, setServerState, useServerState } from '../store/serverStateStore';
 import { isLaterStatus, isTripEnded } from '../utils/tripStatus';
@@ -12,13 +11,14 @@ import type { ServerState, Trip } from './types';
 const POLL_INTERVAL_MS = 20_000;
 const POLL_INTERVAL_WITHOUT_SOCKET_MS = 5000;
 
+export function getPollIntervalMs(isSocketConnected: boolean): number {
+  return isSocketConnected ? POLL_INTERVAL_MS : POLL_INTERVAL_WITHOUT_SOCKET_MS;
+}
+
 async function fetchState({ signal }: { signal: AbortSignal }) {
   const startedAtMs = Date.now();
   const state = await api.get('/me/state', { signal });
   syncServerClock(state.serverTime, (startedAtMs + Date.now()) / 2);
-  if (state.trip?.captainPosition) {
-    storeCaptainPosition(state.trip.captainPosition);
-  }
   setServerState(state);
   return state;
 }
@@ -31,12 +31,11 @@ export function useStateQuery(isSocketConnected: boolean) {
   const needsPolling = useServerState((state) =>
     Boolean(state.request ?? state.trip ?? state.captain?.online),
   );
-  const intervalMs = isSocketConnected ? POLL_INTERVAL_MS : POLL_INTERVAL_WITHOUT_SOCKET_MS;
   return useQuery({
     queryKey: queryKeys.state,
     queryFn: fetchState,
     staleTime: 0,
-    refetchInterval: needsPolling === false ? false : intervalMs,
+    refetchInterval: needsPolling === false ? false : getPollIntervalMs(isSocketConnected),
   });
 }
 
@@ -56,6 +55,11 @@ export function updateState(getChanges: (state: ServerState) => Partial<ServerSt
   if (queryClient.getQueryState(queryKeys.state)?.fetchStatus === 'fetching') {
     void refreshState();
   }
+}
+
+/** Changes fields of the active trip, if it is still `tripId`. */
+export function updateActiveTrip(tripId: string, changes: Partial<Trip>) {
+  updateState(({ trip }) => (trip?.id === tripId ? { trip: { ...trip, ...changes } } : {}));
 }
 
 /** Stores a trip from a response, unless a later status of the same trip is already known. */

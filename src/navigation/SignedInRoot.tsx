@@ -11,6 +11,7 @@ import { useSignOut } from '../hooks/useSignOut';
 import { useIsSocketConnected } from '../realtime/socket';
 import { useRealtime } from '../realtime/useRealtime';
 import { usePlatform } from '../services/PlatformContext';
+import { repeatRatingPrompt } from '../store/followedTripStore';
 import { useServerState } from '../store/serverStateStore';
 import { openNotification } from './openNotification';
 import { RootNavigator } from './RootNavigator';
@@ -28,6 +29,7 @@ function SignedInNavigator() {
   const { notifications } = usePlatform();
   const [isReady, setIsReady] = useState(false);
 
+  useEffect(repeatRatingPrompt, []);
   useEffect(
     () => (isReady ? notifications.subscribeToTaps(openNotification) : undefined),
     [isReady, notifications],

@@ -41,7 +41,7 @@ export type RootParamList = {
 
   // Trip
   Chat: { tripId: string };
-  CancelTrip: undefined;
+  CancelTrip: { reason?: Schemas['CancelReason'] } | undefined;
   Rate: { tripId: string };
 
   // Wallet

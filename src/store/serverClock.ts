@@ -20,7 +20,11 @@ export function syncServerClock(serverTime: string, phoneTimeMs: number) {
   }
 }
 
+export function convertToServerTime(phoneTimeMs: number): number {
+  return phoneTimeMs + useServerClockStore.getState().offsetMs;
+}
+
 /** Returns the server's time in milliseconds since the epoch, whatever the phone's clock says. */
 export function getServerNow(): number {
-  return Date.now() + useServerClockStore.getState().offsetMs;
+  return convertToServerTime(Date.now());
 }

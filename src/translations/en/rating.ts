@@ -1,1 +1,25 @@
-export const rating = {};
+export const rating = {
+arrived: "You have arrived",
+title: "Rate your ride",
+skip: "Skip",
+paid: "Paid to {{name}} in cash",
+unpaid: "{{name}} marked this as not paid",
+unnamedCaptain: "your captain",
+question: "How was your ride with {{name}}?",
+starsRequired: "Tap a star to rate your ride.",
+comment: "Add a comment",
+send: "Send rating",
+thanks: "Thank you for your rating.",
+tags: {
+felt_safe: "Felt safe",
+clean_vehicle: "Clean vehicle",
+on_time: "On time",
+polite: "Polite",
+careful_driving: "Careful driving",
+late: "Late",
+rude: "Rude",
+unsafe_driving: "Unsafe driving",
+unclean_vehicle: "Unclean vehicle",
+asked_for_more: "Asked for more money",
+},
+};

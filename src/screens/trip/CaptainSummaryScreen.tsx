@@ -1,0 +1,77 @@
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+
+import { useConfig } from '../../api/config';
+import type { Trip } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Money } from '../../components/Money';
+import { Screen } from '../../components/Screen';
+import { SosButton } from '../../components/sos/SosButton';
+import { describeTrip, OutcomeAmount, OutcomeHeader } from '../../components/trip/OutcomeHeader';
+import { StageSyncBanner } from '../../components/trip/StageSyncBanner';
+import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { dismissTripOutcome } from '../../store/followedTripStore';
+import { useServerState } from '../../store/serverStateStore';
+import { formatMoney } from '../../utils/format';
+
+export function CaptainSummaryScreen({ trip }: { trip: Trip }) {
+  const { t } = useTranslation();
+  const isUnpaid = trip.cashCollected === false;
+  const title = t('trip.summary.title');
+
+  useStageAnnouncement(trip.status, title);
+
+  return (
+    <Screen
+      hideBack
+      gradient
+      trailing={<SosButton tripId={trip.id} />}
+      footer={<Button label={t('common.done')} onPress={() => dismissTripOutcome(trip)} />}
+    >
+      <OutcomeHeader icon={Check} tone="action" title={title} subtitle={describeTrip(trip)} />
+      <OutcomeAmount
+        label={t(isUnpaid ? 'trip.summary.unpaid' : 'trip.summary.earned')}
+        amount={isUnpaid ? trip.fare : trip.fare - trip.commission}
+      />
+      <ListCard>
+        <ListRow
+          title={t('trip.summary.fare')}
+          subtitle={t(isUnpaid ? 'rides.detail.unpaid' : 'rides.detail.paidInCash')}
+          trailing={<Money amount={trip.fare} color="text" />}
+        />
+        <ListRow
+          title={t('trip.summary.commission')}
+          subtitle={t('trip.summary.commissionHint')}
+          trailing={<Money amount={-trip.commission} color="text" />}
+        />
+      </ListCard>
+      <StageSyncBanner trip={trip} />
+      {isUnpaid && <Banner tone="neutral" icon={Flag} message={t('trip.summary.unpaidNotice')} />}
+      <LowBalanceBanner />
+    </Screen>
+  );
+}
+
+function LowBalanceBanner() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const balance = useServerState((state) => state.captain?.balance);
+  const minimumBalance = useConfig()?.minimumBalance;
+
+  if (balance === undefined || minimumBalance === undefined || balance >= minimumBalance) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={Wallet}
+      message={t('trip.summary.lowBalance', { minimum: formatMoney(minimumBalance) })}
+      action={{ label: t('trip.summary.topUp'), onPress: () => navigation.navigate('Topup') }}
+    />
+  );
+}

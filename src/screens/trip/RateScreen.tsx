@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Check from 'lucide-react-native/icons/check';
+import type { ComponentProps } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { setServerError } from '../../api/errorMessage';
+import { useRateTripMutation, useSkipRatingMutation } from '../../api/ratings';
+import { useTripQuery } from '../../api/trips';
+import type { Schemas, Trip } from '../../api/types';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryPlaceholder } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { SosButton } from '../../components/sos/SosButton';
+import { showToast } from '../../components/Toast';
+import { describeTrip, OutcomeAmount, OutcomeHeader } from '../../components/trip/OutcomeHeader';
+import { RatingFields, ratingSchema } from '../../components/trip/RatingFields';
+import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
+import type { ScreenProps } from '../../navigation/routes';
+import { getFirstName } from '../../utils/text';
+
+/** Shown by itself when a trip completes. It closes once the trip is rated or skipped. */
+export function RatePromptScreen({ trip }: { trip: Trip }) {
+  const { t } = useTranslation();
+  const skip = useSkipRatingMutation(trip);
+
+  useStageAnnouncement(trip.status, t('rating.arrived'));
+
+  return (
+    <RatingForm
+      trip={trip}
+      heading={t('rating.arrived')}
+      hideBack
+      leading={<SosButton tripId={trip.id} />}
+      trailing={<Button compact variant="secondary" label={t('rating.skip')} onPress={skip.mutate} />}
+    />
+  );
+}
+
+/** Opened from the details of an earlier trip. */
+export function RateScreen({ route, navigation }: ScreenProps<'Rate'>) {
+  const { t } = useTranslation();
+  const tripQuery = useTripQuery(route.params.tripId);
+
+  return tripQuery.data ? (
+    <RatingForm trip={tripQuery.data} heading={t('rating.title')} onRated={navigation.goBack} />
+  ) : (
+    <Screen>
+      <QueryPlaceholder query={tripQuery} />
+    </Screen>
+  );
+}
+
+type RatingFormProps = Pick<ComponentProps<typeof Screen>, 'hideBack' | 'leading' | 'trailing'> & {
+  trip: Trip;
+  heading: string;
+  onRated?: () => void;
+};
+
+function RatingForm({ trip, heading, onRated, ...screenProps }: RatingFormProps) {
+  const { t } = useTranslation();
+  const rateTrip = useRateTripMutation(trip);
+  const form = useForm({
+    resolver: zodResolver(ratingSchema),
+    defaultValues: { stars: 0, tags: [], comment: '' },
+  });
+  const name = getFirstName(trip.captain.name) || t('rating.unnamedCaptain');
+
+  async function submitRating(rating: Schemas['Rating']) {
+    try {
+      await rateTrip.mutateAsync(rating);
+      showToast(t('rating.thanks'));
+      onRated?.();
+    } catch (error) {
+      setServerError(form, error);
+    }
+  }
+
+  const footer = (
+    <>
+      <FieldError message={form.formState.errors.root?.server?.message} />
+      <Button
+        label={t('rating.send')}
+        pending={rateTrip.isPending}
+        onPress={form.handleSubmit(submitRating)}
+      />
+    </>
+  );
+
+  return (
+    <Screen gradient banner={<OfflineBanner fullWidth />} footer={footer} {...screenProps}>
+      <OutcomeHeader icon={Check} tone="action" title={heading} subtitle={describeTrip(trip)} />
+      <OutcomeAmount
+        label={t(trip.cashCollected === false ? 'rating.unpaid' : 'rating.paid', { name })}
+        amount={trip.fare}
+      />
+      <RatingFields control={form.control} captainName={name} />
+    </Screen>
+  );
+}
