@@ -4,6 +4,7 @@ import { OffersScreen } from '../screens/passenger/OffersScreen';
 import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SuspendedScreen } from '../screens/support/SuspendedScreen';
+import { TripScreen } from '../screens/trip/TripScreen';
 import { TabNavigator } from './TabNavigator';
 import { useFlow, type Flow } from './useFlow';
 
@@ -12,6 +13,8 @@ const FLOW_SCREENS: Partial<Record<Flow, ComponentType>> = {
   signIn: SignInScreen,
   roleChoice: RoleChoiceScreen,
   suspended: SuspendedScreen,
+  trip: TripScreen,
+  tripOutcome: TripScreen,
   passenger: TabNavigator,
   captain: TabNavigator,
   reviewer: TabNavigator,

@@ -16,6 +16,9 @@ import { ReportSentScreen } from '../screens/support/ReportSentScreen';
 import { ReportThreadScreen } from '../screens/support/ReportThreadScreen';
 import { TopupScreen } from '../screens/wallet/TopupScreen';
 import { TopupStatusScreen } from '../screens/wallet/TopupStatusScreen';
+import { CancelTripScreen } from '../screens/trip/CancelTripScreen';
+import { ChatScreen } from '../screens/trip/ChatScreen';
+import { RateScreen } from '../screens/trip/RateScreen';
 import { useFollowedTripStore } from '../store/followedTripStore';
 import { useIsRtl } from '../store/settingsStore';
 import { colors } from '../themes';
@@ -60,6 +63,8 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
           <Stack.Screen name="SavedPlaceForm" component={SavedPlaceFormScreen} />
 
           {/* Trip */}
+          <Stack.Screen name="CancelTrip" component={CancelTripScreen} />
+          <Stack.Screen name="Rate" component={RateScreen} />
 
           {/* Wallet */}
           <Stack.Screen name="Topup" component={TopupScreen} />
@@ -77,6 +82,7 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
         {/* These screens stay open when a trip ends, and close when a new one starts. */}
         <Stack.Group navigationKey={tripId}>
           {/* Chat */}
+          <Stack.Screen name="Chat" component={ChatScreen} />
 
           {/* Support */}
           <Stack.Screen name="HelpCenter" component={HelpCenterScreen} />

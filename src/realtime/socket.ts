@@ -40,5 +40,9 @@ export function useIsSocketConnected(): boolean {
 
 /** Returns false if the socket is not connected, in which case the caller uses HTTP. */
 export function sendSocketPing(ping: ClientEvents['ping']): boolean {
+  // Android pauses the reconnection timer in the background, where location fixes still arrive.
+  if (!focusManager.isFocused() && onlineManager.isOnline()) {
+    activeClient?.connect();
+  }
   return activeClient?.sendEvent('ping', ping) ?? false;
 }

@@ -6,8 +6,10 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 type PersistedStoreOptions<State> = {
   /** The AsyncStorage key. */
   name: string;
-  /** Stored data of another version is discarded. */
+  /** Raising it requires `migrate`, or the data that earlier releases stored is lost. */
   version: number;
+  /** Converts data of an earlier version. The result is then checked against `schema`. */
+  migrate?: (stored: unknown, storedVersion: number) => unknown;
   /** Stored data that does not match is discarded. */
   schema: z.ZodType<State>;
   initialState: NoInfer<State>;
@@ -54,6 +56,7 @@ export function createUserStore<State extends object>(initialState: State) {
 export function createPersistedStore<State extends object>({
   name,
   version,
+  migrate,
   schema,
   initialState,
   keepOnSignOut = false,
@@ -64,7 +67,7 @@ export function createPersistedStore<State extends object>({
       version,
       storage,
       skipHydration: true,
-      migrate: () => initialState,
+      migrate,
       merge: (stored) => schema.safeParse(stored).data ?? initialState,
     }),
   );

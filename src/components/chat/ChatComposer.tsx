@@ -23,7 +23,8 @@ export function ChatComposer({ trip, role }: { trip: Trip; role: TripRole }) {
   const { t } = useTranslation();
   const draft = useDraftStore((drafts) => drafts[trip.id] ?? '');
   const setDraft = (text: string) => useDraftStore.setState({ [trip.id]: text });
-  const sendMessage = (body: string) => enqueueOutboxItem({ kind: 'message', tripId: trip.id, body });
+  const sendMessage = (body: string) =>
+    enqueueOutboxItem({ kind: 'message', tripId: trip.id, body });
 
   function sendDraft(body: string) {
     sendMessage(body);

@@ -23,7 +23,10 @@ export type ChatEntry = {
   status?: MessageStatus;
 };
 
-function buildSentEntry({ id, body, senderId, sentAt, readAt }: Message, userId: string): ChatEntry {
+function buildSentEntry(
+  { id, body, senderId, sentAt, readAt }: Message,
+  userId: string,
+): ChatEntry {
   const isOwn = senderId === userId;
   const status = readAt ? 'read' : 'delivered';
   return { id, body, isOwn, time: formatTime(sentAt), status: isOwn ? status : undefined };

@@ -16,7 +16,9 @@ type OutcomeHeaderProps = { icon: LucideIcon; tone: Tone; title: string; subtitl
 export function describeTrip({ dropoff, distanceM, durationS, startedAt, endedAt }: Trip): string {
   const elapsedS =
     startedAt && endedAt ? (Date.parse(endedAt) - Date.parse(startedAt)) / 1000 : durationS;
-  return [getAddressLabel(dropoff), formatDistance(distanceM), formatDuration(elapsedS)].join(' · ');
+  return [getAddressLabel(dropoff), formatDistance(distanceM), formatDuration(elapsedS)].join(
+    ' · ',
+  );
 }
 
 export function OutcomeHeader({ icon, tone, title, subtitle }: OutcomeHeaderProps) {

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useRevokeSharesMutation, useShareTripMutation } from '../../api/activeTrip';
-import { getErrorMessage } from '../../api/errorMessage';
 import type { Trip } from '../../api/types';
 import { useSupportActions } from '../../hooks/useSupportActions';
 import { usePlatform } from '../../services/PlatformContext';
@@ -17,13 +16,9 @@ import { CountBadge } from '../CountBadge';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { showToast } from '../Toast';
+import { showErrorToast, showToast } from '../Toast';
 import { Touchable } from '../Touchable';
 import { getChatButtonLabel } from './chatButtonLabel';
-
-function showError(error: unknown) {
-  showToast(getErrorMessage(error), 'error');
-}
 
 export function PassengerActions({ trip, onOpenChat }: { trip: Trip; onOpenChat: () => void }) {
   const { t } = useTranslation();
@@ -37,11 +32,11 @@ export function PassengerActions({ trip, onOpenChat }: { trip: Trip; onOpenChat:
     share
       .mutateAsync()
       .then(({ url }) => links.shareText(t('trip.share.text', { name, plate: vehicle.plate, url })))
-      .catch(showError);
+      .catch(showErrorToast);
   }
 
   function stopSharing() {
-    revoke.mutateAsync().then(() => showToast(t('trip.share.stopped')), showError);
+    revoke.mutateAsync().then(() => showToast(t('trip.share.stopped')), showErrorToast);
   }
 
   return (

@@ -41,7 +41,10 @@ export function StageButton({ trip }: { trip: Trip }) {
           title={t('trip.start.title', { name })}
           message={t('trip.start.message', { code: trip.code })}
         >
-          <Button label={t('trip.start.confirm')} onPress={() => queueStage({ status: 'on_trip' })} />
+          <Button
+            label={t('trip.start.confirm')}
+            onPress={() => queueStage({ status: 'on_trip' })}
+          />
           <Button variant="secondary" label={t('trip.notYet')} onPress={closeDialog} />
         </Dialog>
       </>

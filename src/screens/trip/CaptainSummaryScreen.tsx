@@ -31,7 +31,7 @@ export function CaptainSummaryScreen({ trip }: { trip: Trip }) {
     <Screen
       hideBack
       gradient
-      trailing={<SosButton tripId={trip.id} />}
+      trailing={<SosButton tripId={trip.id} endedAt={trip.endedAt} />}
       footer={<Button label={t('common.done')} onPress={() => dismissTripOutcome(trip)} />}
     >
       <OutcomeHeader icon={Check} tone="action" title={title} subtitle={describeTrip(trip)} />

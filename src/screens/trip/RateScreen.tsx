@@ -33,8 +33,10 @@ export function RatePromptScreen({ trip }: { trip: Trip }) {
       trip={trip}
       heading={t('rating.arrived')}
       hideBack
-      leading={<SosButton tripId={trip.id} />}
-      trailing={<Button compact variant="secondary" label={t('rating.skip')} onPress={skip.mutate} />}
+      leading={<SosButton tripId={trip.id} endedAt={trip.endedAt} />}
+      trailing={
+        <Button compact variant="secondary" label={t('rating.skip')} onPress={skip.mutate} />
+      }
     />
   );
 }

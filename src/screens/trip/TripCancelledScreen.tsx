@@ -37,7 +37,11 @@ export function TripCancelledScreen({ trip, role }: { trip: Trip; role: TripRole
     <>
       <FieldError message={rebook.error ? getErrorMessage(rebook.error) : undefined} />
       {canRebook && (
-        <Button label={t('trip.cancelled.rebook')} pending={rebook.isPending} onPress={rebook.mutate} />
+        <Button
+          label={t('trip.cancelled.rebook')}
+          pending={rebook.isPending}
+          onPress={rebook.mutate}
+        />
       )}
       <Button
         variant={canRebook ? 'secondary' : 'primary'}
@@ -48,7 +52,11 @@ export function TripCancelledScreen({ trip, role }: { trip: Trip; role: TripRole
   );
 
   return (
-    <Screen hideBack trailing={<SosButton tripId={trip.id} />} footer={footer}>
+    <Screen
+      hideBack
+      trailing={<SosButton tripId={trip.id} endedAt={trip.endedAt} />}
+      footer={footer}
+    >
       <OutcomeHeader
         icon={X}
         tone="failed"
