@@ -1,7 +1,6 @@
 package places
 
 import (
-	"math/bits"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -36,31 +35,6 @@ var phoneticReplacer = strings.NewReplacer(
 	"ث", "س", "ص", "س", "ذ", "ز", "ض", "ز", "ظ", "ز", "ط", "ت", "ح", "ہ", "ق", "ک",
 )
 
-// term is a normalized word, prepared for comparison.
-type term struct {
-	text        string
-	phonetic    string
-	length      int
-	hasDigit    bool
-	textSet     letterSet
-	phoneticSet letterSet
-}
-
-// letterSet has one bit for each letter of a word. Letters may share a bit.
-type letterSet uint64
-
-func newTerm(word string) term {
-	phonetic := toPhonetic(word)
-	return term{
-		text:        word,
-		phonetic:    phonetic,
-		length:      utf8.RuneCountInString(word),
-		hasDigit:    hasDigit(word),
-		textSet:     newLetterSet(word),
-		phoneticSet: newLetterSet(phonetic),
-	}
-}
-
 // toPhonetic returns a key that is equal for spellings such as "johar" and
 // "jauhar". A word with a digit is its own key.
 func toPhonetic(word string) string {
@@ -74,71 +48,47 @@ func toPhonetic(word string) string {
 	return phonetic
 }
 
-func newLetterSet(word string) letterSet {
-	var set letterSet
-	for _, letter := range word {
-		set |= 1 << (letter % 64)
+// matchWord returns the quality of each term's match with word, by term id, and
+// the ids of the terms that match.
+func (t *textIndex) matchWord(word string) (qualities []uint8, matchedIDs []int32) {
+	qualities = make([]uint8, len(t.termLengths))
+	record := func(entries dictionary, quality uint8) {
+		for _, entry := range entries {
+			if qualities[entry.termID] == 0 {
+				matchedIDs = append(matchedIDs, entry.termID)
+			}
+			qualities[entry.termID] = max(qualities[entry.termID], quality)
+		}
 	}
-	return set
-}
+	length, phonetic := utf8.RuneCountInString(word), toPhonetic(word)
 
-// canMatch is a fast test that is false for most candidates that do not match:
-// one edit introduces at most one letter that the candidate lacks.
-func (t *term) canMatch(candidate *term) bool {
-	allowedCount := 0
-	if t.length >= minTypoLength {
-		allowedCount = 1
+	for _, entry := range t.spellings.findPrefix(word) {
+		qualities[entry.termID] = prefixQuality + uint8(prefixLengthWeight*length/t.termLengths[entry.termID])
+		matchedIDs = append(matchedIDs, entry.termID)
 	}
-	return bits.OnesCount64(uint64(t.textSet&^candidate.textSet)) <= allowedCount ||
-		bits.OnesCount64(uint64(t.phoneticSet&^candidate.phoneticSet)) <= allowedCount
-}
-
-// match returns how well the query word t matches candidate. Digits never match
-// approximately, because "F-7" and "F-8" are different places.
-func (t *term) match(candidate *term) uint8 {
-	switch {
-	case t.text == candidate.text:
-		return exactQuality
-	case t.length >= minPhoneticLength && t.phonetic == candidate.phonetic:
-		return phoneticQuality
-	case strings.HasPrefix(candidate.text, t.text):
-		return prefixQuality + uint8(prefixLengthWeight*t.length/candidate.length)
-	case t.hasDigit || t.length < minTypoLength:
-		return 0
-	case isWithinOneEdit(t.text, candidate.text, isEqual),
-		len(t.phonetic) > minTypoLength && isWithinOneEdit(t.phonetic, candidate.phonetic, isEqual):
-		return typoQuality
-	case len(t.phonetic) >= minTypoLength && strings.HasPrefix(candidate.phonetic, t.phonetic):
-		return phoneticPrefixQuality
-	case t.length >= minTypoPrefixLength && isWithinOneEdit(t.text, candidate.text, strings.HasPrefix):
-		return typoPrefixQuality
-	default:
-		return 0
+	record(t.spellings.findEqual(word), exactQuality)
+	if length >= minPhoneticLength {
+		record(t.phonetics.findEqual(phonetic), phoneticQuality)
 	}
-}
 
-// isWithinOneEdit reports whether compare(candidate, word) holds after at most
-// one insertion, deletion, substitution or transposition in word.
-func isWithinOneEdit(word, candidate string, compare func(candidate, word string) bool) bool {
-	wordLetter, wordRest := cutLetter(word)
-	candidateLetter, candidateRest := cutLetter(candidate)
-	for wordLetter != "" && wordLetter == candidateLetter {
-		word, candidate = wordRest, candidateRest
-		wordLetter, wordRest = cutLetter(word)
-		candidateLetter, candidateRest = cutLetter(candidate)
+	// Digits never match approximately, because "F-7" and "F-8" are different places.
+	if length < minTypoLength || hasDigit(word) {
+		return qualities, matchedIDs
 	}
-	if compare(candidateRest, wordRest) || compare(candidateRest, word) || compare(candidate, wordRest) {
-		return true
+	for _, edit := range t.spellings.listEdits(word) {
+		record(t.spellings.findEqual(edit), typoQuality)
+		if length >= minTypoPrefixLength {
+			record(t.spellings.findPrefix(edit), typoPrefixQuality)
+		}
 	}
-	return strings.HasPrefix(wordRest, candidateLetter) && strings.HasPrefix(candidateRest, wordLetter) &&
-		compare(candidateRest[len(wordLetter):], wordRest[len(candidateLetter):])
-}
-
-func cutLetter(word string) (letter, rest string) {
-	_, size := utf8.DecodeRuneInString(word)
-	return word[:size], word[size:]
-}
-
-func isEqual(left, right string) bool {
-	return left == right
+	phoneticLength := utf8.RuneCountInString(phonetic)
+	if phoneticLength >= minTypoLength {
+		record(t.phonetics.findPrefix(phonetic), phoneticPrefixQuality)
+	}
+	if phoneticLength > minTypoLength {
+		for _, edit := range t.phonetics.listEdits(phonetic) {
+			record(t.phonetics.findEqual(edit), typoQuality)
+		}
+	}
+	return qualities, matchedIDs
 }

@@ -4,6 +4,7 @@ import (
 	"iter"
 	"math/bits"
 	"slices"
+	"unicode/utf8"
 )
 
 const (
@@ -33,27 +34,21 @@ type queryWord struct {
 func newQuery(text *textIndex, words []string) *query {
 	result := &query{text: text, candidates: make([]uint64, len(text.labels)/64+1)}
 	for _, word := range words {
-		result.addWord(newTerm(word))
+		result.addWord(word)
 	}
 	return result
 }
 
-func (q *query) addWord(typed term) {
+func (q *query) addWord(typed string) {
+	termQualities, matchedIDs := q.text.matchWord(typed)
 	word := queryWord{
-		length:           typed.length,
-		termQualities:    make([]uint8, len(q.text.terms)),
+		length:           utf8.RuneCountInString(typed),
+		termQualities:    termQualities,
 		contextQualities: make([]uint8, len(q.text.contexts)),
 	}
-	for termID := range q.text.terms {
-		candidate := &q.text.terms[termID]
-		if !typed.canMatch(candidate) {
-			continue
-		}
-		if quality := typed.match(candidate); quality > 0 {
-			word.termQualities[termID] = quality
-			for _, labelID := range q.text.postings[termID] {
-				q.candidates[labelID/64] |= 1 << (labelID % 64)
-			}
+	for _, termID := range matchedIDs {
+		for _, labelID := range q.text.postings[termID] {
+			q.candidates[labelID/64] |= 1 << (labelID % 64)
 		}
 	}
 	for contextID, termIDs := range q.text.contexts {
@@ -95,7 +90,7 @@ func (q *query) scoreLabel(entry *label) float64 {
 	}
 	nameLength := 0
 	for _, termID := range entry.termIDs {
-		nameLength += q.text.terms[termID].length
+		nameLength += q.text.termLengths[termID]
 	}
 	coverage := min(float64(coveredLength)/float64(nameLength), 1)
 	score := qualitySum/exactQuality/float64(len(q.words)) + coverageWeight*coverage

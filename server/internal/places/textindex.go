@@ -3,12 +3,16 @@ package places
 import (
 	"slices"
 	"strings"
+	"unicode/utf8"
 )
 
 // textIndex is an inverted index from words to the names that contain them.
 type textIndex struct {
-	terms   []term
-	termIDs map[string]int32
+	// spellings and phonetics find a term, which is a normalized word, by its text and by its sound.
+	spellings dictionary
+	phonetics dictionary
+	// termLengths holds the letter count of each term.
+	termLengths []int
 	// postings holds, for each term, the ids of the labels that contain it.
 	postings [][]int32
 	labels   []label
@@ -30,7 +34,8 @@ type contextKey struct {
 }
 
 func newTextIndex(places []Place, urduRegions map[string]string) *textIndex {
-	text := &textIndex{termIDs: map[string]int32{}}
+	text := &textIndex{}
+	termIDs := map[string]int32{}
 	contextIDs := map[contextKey]int32{}
 	for placeID, place := range places {
 		key := contextKey{place.Category, place.Region}
@@ -40,12 +45,14 @@ func newTextIndex(places []Place, urduRegions map[string]string) *textIndex {
 				categoryKeywords[place.Category], place.Region, urduRegions[place.Region],
 				countryName.English, countryName.Urdu,
 			}
-			text.contexts = append(text.contexts, text.addTerms(splitWords(strings.Join(phrases, " "))))
+			text.contexts = append(text.contexts, text.addTerms(termIDs, splitWords(strings.Join(phrases, " "))))
 		}
 		for _, words := range listLabels(place) {
-			text.addLabel(label{placeID: int32(placeID), contextID: contextIDs[key], termIDs: text.addTerms(words)})
+			text.addLabel(label{placeID: int32(placeID), contextID: contextIDs[key], termIDs: text.addTerms(termIDs, words)})
 		}
 	}
+	text.spellings = newDictionary(termIDs, func(term string) string { return term })
+	text.phonetics = newDictionary(termIDs, toPhonetic)
 	return text
 }
 
@@ -67,14 +74,15 @@ func listLabels(place Place) [][]string {
 	return labels
 }
 
-func (t *textIndex) addTerms(words []string) []int32 {
+// addTerms returns the id of each word, and adds the new words to idsByTerm.
+func (t *textIndex) addTerms(idsByTerm map[string]int32, words []string) []int32 {
 	termIDs := make([]int32, len(words))
 	for index, word := range words {
-		termID, found := t.termIDs[word]
+		termID, found := idsByTerm[word]
 		if !found {
-			termID = int32(len(t.terms))
-			t.termIDs[word] = termID
-			t.terms = append(t.terms, newTerm(word))
+			termID = int32(len(idsByTerm))
+			idsByTerm[word] = termID
+			t.termLengths = append(t.termLengths, utf8.RuneCountInString(word))
 			t.postings = append(t.postings, nil)
 		}
 		termIDs[index] = termID
