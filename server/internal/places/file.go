@@ -100,6 +100,9 @@ func cleanText(text string) string {
 }
 
 func validateName(column, name string) error {
+	if name == "" {
+		return fmt.Errorf("%s is empty", column)
+	}
 	if length := utf8.RuneCountInString(name); length > maxNameLength {
 		return fmt.Errorf("%s has %d characters, which exceeds maximum %d", column, length, maxNameLength)
 	}

@@ -91,7 +91,8 @@ func TestParseCSVReadsPopulationWithThousandsSeparators(t *testing.T) {
 
 func TestParseCSVNamesTheLineAndCauseOfABadRow(t *testing.T) {
 	for input, expected := range map[string]string{
-		",,,,31.5,74.3":                          `name "" has no letter or digit`,
+		",,,,31.5,74.3":                          "name is empty",
+		"--,,,,31.5,74.3":                        `name "--" has no letter or digit`,
 		strings.Repeat("a", 121) + ",,,,31,74":   "name has 121 characters",
 		"Noor,,clinic,,31.5,74.3":                `category "clinic" is not one of [airport area`,
 		"Noor,,,,,74.3":                          `lat "" is not decimal degrees`,

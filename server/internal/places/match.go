@@ -48,47 +48,61 @@ func toPhonetic(word string) string {
 	return phonetic
 }
 
-// matchWord returns the quality of each term's match with word, by term id, and
-// the ids of the terms that match.
-func (t *textIndex) matchWord(word string) (qualities []uint8, matchedIDs []int32) {
-	qualities = make([]uint8, len(t.termLengths))
-	record := func(entries dictionary, quality uint8) {
-		for _, entry := range entries {
-			if qualities[entry.termID] == 0 {
-				matchedIDs = append(matchedIDs, entry.termID)
-			}
-			qualities[entry.termID] = max(qualities[entry.termID], quality)
+// wordMatches is the result of matching one query word against every term.
+type wordMatches struct {
+	// qualities holds the quality of each term's match, by term id.
+	qualities []uint8
+	// termIDs lists the terms whose quality is above zero.
+	termIDs []int32
+}
+
+func (m *wordMatches) record(entries dictionary, quality uint8) {
+	for _, entry := range entries {
+		if m.qualities[entry.termID] == 0 {
+			m.termIDs = append(m.termIDs, entry.termID)
 		}
+		m.qualities[entry.termID] = max(m.qualities[entry.termID], quality)
 	}
+}
+
+// releaseMatches returns matches to the pool. The caller must not use it afterwards.
+func (t *textIndex) releaseMatches(matches *wordMatches) {
+	clear(matches.qualities)
+	matches.termIDs = matches.termIDs[:0]
+	t.matchPool.Put(matches)
+}
+
+// matchWord returns the terms that match word, in a buffer from the pool.
+func (t *textIndex) matchWord(word string) *wordMatches {
+	matches := t.matchPool.Get().(*wordMatches)
 	length, phonetic := utf8.RuneCountInString(word), toPhonetic(word)
 
 	for _, entry := range t.spellings.findPrefix(word) {
-		qualities[entry.termID] = prefixQuality + uint8(prefixLengthWeight*length/t.termLengths[entry.termID])
-		matchedIDs = append(matchedIDs, entry.termID)
+		matches.record(dictionary{entry}, prefixQuality+uint8(prefixLengthWeight*length/t.termLengths[entry.termID]))
 	}
-	record(t.spellings.findEqual(word), exactQuality)
+	matches.record(t.spellings.findEqual(word), exactQuality)
 	if length >= minPhoneticLength {
-		record(t.phonetics.findEqual(phonetic), phoneticQuality)
+		matches.record(t.phonetics.findEqual(phonetic), phoneticQuality)
 	}
 
 	// Digits never match approximately, because "F-7" and "F-8" are different places.
 	if length < minTypoLength || hasDigit(word) {
-		return qualities, matchedIDs
+		return matches
 	}
 	for _, edit := range t.spellings.listEdits(word) {
-		record(t.spellings.findEqual(edit), typoQuality)
+		matches.record(t.spellings.findEqual(edit), typoQuality)
 		if length >= minTypoPrefixLength {
-			record(t.spellings.findPrefix(edit), typoPrefixQuality)
+			matches.record(t.spellings.findPrefix(edit), typoPrefixQuality)
 		}
 	}
 	phoneticLength := utf8.RuneCountInString(phonetic)
 	if phoneticLength >= minTypoLength {
-		record(t.phonetics.findPrefix(phonetic), phoneticPrefixQuality)
+		matches.record(t.phonetics.findPrefix(phonetic), phoneticPrefixQuality)
 	}
 	if phoneticLength > minTypoLength {
 		for _, edit := range t.phonetics.listEdits(phonetic) {
-			record(t.phonetics.findEqual(edit), typoQuality)
+			matches.record(t.phonetics.findEqual(edit), typoQuality)
 		}
 	}
-	return qualities, matchedIDs
+	return matches
 }

@@ -25,9 +25,9 @@ type query struct {
 }
 
 type queryWord struct {
-	length int
-	// termQualities and contextQualities hold the match quality by term id and by context id.
-	termQualities    []uint8
+	length  int
+	matches *wordMatches
+	// contextQualities holds the best match quality by context id.
 	contextQualities []uint8
 }
 
@@ -40,23 +40,29 @@ func newQuery(text *textIndex, words []string) *query {
 }
 
 func (q *query) addWord(typed string) {
-	termQualities, matchedIDs := q.text.matchWord(typed)
 	word := queryWord{
 		length:           utf8.RuneCountInString(typed),
-		termQualities:    termQualities,
+		matches:          q.text.matchWord(typed),
 		contextQualities: make([]uint8, len(q.text.contexts)),
 	}
-	for _, termID := range matchedIDs {
+	for _, termID := range word.matches.termIDs {
 		for _, labelID := range q.text.postings[termID] {
 			q.candidates[labelID/64] |= 1 << (labelID % 64)
 		}
 	}
 	for contextID, termIDs := range q.text.contexts {
 		for _, termID := range termIDs {
-			word.contextQualities[contextID] = max(word.contextQualities[contextID], word.termQualities[termID])
+			word.contextQualities[contextID] = max(word.contextQualities[contextID], word.matches.qualities[termID])
 		}
 	}
 	q.words = append(q.words, word)
+}
+
+// release returns the query's buffers for reuse.
+func (q *query) release() {
+	for _, word := range q.words {
+		q.text.releaseMatches(word.matches)
+	}
 }
 
 // listCandidates yields each label that contains a matched term.
@@ -80,7 +86,7 @@ func (q *query) scoreLabel(entry *label) float64 {
 		word := &q.words[index]
 		var nameQuality uint8
 		for _, termID := range entry.termIDs {
-			nameQuality = max(nameQuality, word.termQualities[termID])
+			nameQuality = max(nameQuality, word.matches.qualities[termID])
 		}
 		contextQuality := contextWeight * float64(word.contextQualities[entry.contextID])
 		if float64(nameQuality) > contextQuality {
@@ -94,7 +100,7 @@ func (q *query) scoreLabel(entry *label) float64 {
 	}
 	coverage := min(float64(coveredLength)/float64(nameLength), 1)
 	score := qualitySum/exactQuality/float64(len(q.words)) + coverageWeight*coverage
-	if q.words[0].termQualities[entry.termIDs[0]] > 0 {
+	if q.words[0].matches.qualities[entry.termIDs[0]] > 0 {
 		score += firstWordBonus
 	}
 	return score
@@ -104,7 +110,7 @@ func (q *query) scoreLabel(entry *label) float64 {
 func (q *query) matchesEveryWord(entry *label) bool {
 	for index := range q.words {
 		word := &q.words[index]
-		isMatched := func(termID int32) bool { return word.termQualities[termID] > 0 }
+		isMatched := func(termID int32) bool { return word.matches.qualities[termID] > 0 }
 		if word.contextQualities[entry.contextID] == 0 && !slices.ContainsFunc(entry.termIDs, isMatched) {
 			return false
 		}
@@ -116,7 +122,7 @@ func (q *query) matchesEveryWord(entry *label) bool {
 // as "House 12, Street 5, F-7/2" does for "F-7".
 func (q *query) containsLabel(entry *label) bool {
 	for _, termID := range entry.termIDs {
-		isSpelledOut := func(word queryWord) bool { return word.termQualities[termID] >= phoneticQuality }
+		isSpelledOut := func(word queryWord) bool { return word.matches.qualities[termID] >= phoneticQuality }
 		if !slices.ContainsFunc(q.words, isSpelledOut) {
 			return false
 		}

@@ -35,9 +35,11 @@ func (i *Index) Search(text string, near *geo.Point, limit int) []Result {
 	best := ranking{places: current.places, near: near, limit: limit}
 
 	typed := newQuery(current.text, words)
+	defer typed.release()
 	best.addMatches(typed, typed.matchesEveryWord)
 	if len(words) > 1 && len(words) <= maxJoinedWordCount {
 		joined := newQuery(current.text, []string{strings.Join(words, "")})
+		defer joined.release()
 		best.addMatches(joined, joined.matchesEveryWord)
 	}
 	if len(best.entries) == 0 {

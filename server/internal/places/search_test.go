@@ -2,6 +2,7 @@ package places
 
 import (
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -138,4 +139,16 @@ func TestSearchGivesALandmarkItsAreaAndCityAsAddress(t *testing.T) {
 	expected := Name{English: "F-7, Islamabad", Urdu: "ایف 7، اسلام آباد"}
 
 	assert.Equal(t, expected, searchFirst(t, "safa gold", nil).Address)
+}
+
+func TestConcurrentSearchesDoNotShareState(t *testing.T) {
+	var searches sync.WaitGroup
+	for _, input := range []string{"Johar Town", "Liberty Market", "Mayo Hospital", "Data Darbar"} {
+		searches.Go(func() {
+			for range 50 {
+				assertFirstNames(t, lahore, map[string]string{input: input})
+			}
+		})
+	}
+	searches.Wait()
 }

@@ -3,6 +3,7 @@ package places
 import (
 	"slices"
 	"strings"
+	"sync"
 	"unicode/utf8"
 )
 
@@ -19,6 +20,8 @@ type textIndex struct {
 	// contexts holds, for each pair of category and region, the ids of the terms
 	// that a query may add to a name, as in "Saddar Karachi".
 	contexts [][]int32
+	// matchPool reuses wordMatches, whose size would otherwise drive garbage collection.
+	matchPool sync.Pool
 }
 
 // label is one name or alias of a place.
@@ -53,6 +56,8 @@ func newTextIndex(places []Place, urduRegions map[string]string) *textIndex {
 	}
 	text.spellings = newDictionary(termIDs, func(term string) string { return term })
 	text.phonetics = newDictionary(termIDs, toPhonetic)
+	termCount := len(termIDs)
+	text.matchPool.New = func() any { return &wordMatches{qualities: make([]uint8, termCount)} }
 	return text
 }
 
