@@ -17,6 +17,12 @@ func TestDistanceMatchesKnownCityPair(t *testing.T) {
 	assert.InDelta(t, 270_400, geo.DistanceM(islamabad, lahore), 500)
 }
 
+func TestEstimateDistanceIsWithinOnePercentAcrossPakistan(t *testing.T) {
+	gwadar, skardu := geo.Point{Lat: 25.12, Lng: 62.33}, geo.Point{Lat: 35.30, Lng: 75.63}
+
+	assert.InEpsilon(t, geo.DistanceM(gwadar, skardu), geo.EstimateDistanceM(gwadar, skardu), 0.01)
+}
+
 func TestBearingToTheWestIsPositive(t *testing.T) {
 	assert.InDelta(t, 270, geo.Bearing(islamabad, geo.Offset(islamabad, 270, 1000)), 0.01)
 }

@@ -65,6 +65,14 @@ func (m *wordMatches) record(entries dictionary, quality uint8) {
 	}
 }
 
+func (m *wordMatches) findBestQuality(termIDs []int32) uint8 {
+	var best uint8
+	for _, termID := range termIDs {
+		best = max(best, m.qualities[termID])
+	}
+	return best
+}
+
 // releaseMatches returns matches to the pool. The caller must not use it afterwards.
 func (t *textIndex) releaseMatches(matches *wordMatches) {
 	clear(matches.qualities)
@@ -78,7 +86,7 @@ func (t *textIndex) matchWord(word string) *wordMatches {
 	length, phonetic := utf8.RuneCountInString(word), toPhonetic(word)
 
 	for _, entry := range t.spellings.findPrefix(word) {
-		matches.record(dictionary{entry}, prefixQuality+uint8(prefixLengthWeight*length/t.termLengths[entry.termID]))
+		matches.record(dictionary{entry}, prefixQuality+uint8(prefixLengthWeight*len(word)/len(entry.key)))
 	}
 	matches.record(t.spellings.findEqual(word), exactQuality)
 	if length >= minPhoneticLength {

@@ -36,16 +36,18 @@ func (i *Index) Search(text string, near *geo.Point, limit int) []Result {
 
 	typed := newQuery(current.text, words)
 	defer typed.release()
-	best.addMatches(typed, typed.matchesEveryWord)
+	best.addCompleteMatches(typed)
 	if len(words) > 1 && len(words) <= maxJoinedWordCount {
 		joined := newQuery(current.text, []string{strings.Join(words, "")})
 		defer joined.release()
-		best.addMatches(joined, joined.matchesEveryWord)
+		best.addCompleteMatches(joined)
 	}
 	if len(best.entries) == 0 {
-		best.addMatches(typed, func(entry *label) bool {
-			return typed.containsLabel(entry) && current.places[entry.placeID].Category != Town
-		})
+		for entry := range typed.listContainedLabels() {
+			if place := &current.places[entry.placeID]; place.Category != Town {
+				best.add(place, typed.scoreLabel(entry))
+			}
+		}
 	}
 
 	var results []Result
@@ -70,11 +72,9 @@ type rankedPlace struct {
 	score float64
 }
 
-func (r *ranking) addMatches(typed *query, accept func(*label) bool) {
-	for entry := range typed.listCandidates() {
-		if accept(entry) {
-			r.add(&r.places[entry.placeID], typed.scoreLabel(entry))
-		}
+func (r *ranking) addCompleteMatches(typed *query) {
+	for entry := range typed.listCompleteMatches() {
+		r.add(&r.places[entry.placeID], typed.scoreLabel(entry))
 	}
 }
 
@@ -84,7 +84,7 @@ func (r *ranking) add(place *Place, score float64) {
 	}
 	// Distance only lowers a score, so a place that is already too low skips the trigonometry.
 	if r.near != nil && r.findPosition(score) < r.limit {
-		score -= distanceWeight * math.Log1p(geo.DistanceM(*r.near, place.Point)/distanceScaleM)
+		score -= distanceWeight * math.Log1p(geo.EstimateDistanceM(*r.near, place.Point)/distanceScaleM)
 	}
 	position := r.findPosition(score)
 	isSamePlace := func(entry rankedPlace) bool { return entry.place == place }

@@ -12,8 +12,6 @@ type textIndex struct {
 	// spellings and phonetics find a term, which is a normalized word, by its text and by its sound.
 	spellings dictionary
 	phonetics dictionary
-	// termLengths holds the letter count of each term.
-	termLengths []int
 	// postings holds, for each term, the ids of the labels that contain it.
 	postings [][]int32
 	labels   []label
@@ -29,6 +27,8 @@ type label struct {
 	placeID   int32
 	contextID int32
 	termIDs   []int32
+	// length is the name's letter count.
+	length int
 }
 
 type contextKey struct {
@@ -50,8 +50,13 @@ func newTextIndex(places []Place, urduRegions map[string]string) *textIndex {
 			}
 			text.contexts = append(text.contexts, text.addTerms(termIDs, splitWords(strings.Join(phrases, " "))))
 		}
-		for _, words := range listLabels(place) {
-			text.addLabel(label{placeID: int32(placeID), contextID: contextIDs[key], termIDs: text.addTerms(termIDs, words)})
+		for _, words := range splitNames(place) {
+			text.addLabel(label{
+				placeID:   int32(placeID),
+				contextID: contextIDs[key],
+				termIDs:   text.addTerms(termIDs, words),
+				length:    utf8.RuneCountInString(strings.Join(words, "")),
+			})
 		}
 	}
 	text.spellings = newDictionary(termIDs, func(term string) string { return term })
@@ -61,9 +66,9 @@ func newTextIndex(places []Place, urduRegions map[string]string) *textIndex {
 	return text
 }
 
-// listLabels returns the words of each distinct name of place. Each name also
+// splitNames returns the words of each distinct name of place. Each name also
 // appears as one word, because people write both "Johar Town" and "Johartown".
-func listLabels(place Place) [][]string {
+func splitNames(place Place) [][]string {
 	var labels [][]string
 	for _, name := range append([]string{place.Name.English, place.Name.Urdu}, place.Aliases...) {
 		words := splitWords(name)
@@ -87,7 +92,6 @@ func (t *textIndex) addTerms(idsByTerm map[string]int32, words []string) []int32
 		if !found {
 			termID = int32(len(idsByTerm))
 			idsByTerm[word] = termID
-			t.termLengths = append(t.termLengths, utf8.RuneCountInString(word))
 			t.postings = append(t.postings, nil)
 		}
 		termIDs[index] = termID
