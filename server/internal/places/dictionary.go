@@ -22,6 +22,11 @@ func newDictionary(termIDs map[string]int32, getKey func(term string) string) di
 		entries = append(entries, dictionaryEntry{key: getKey(term), termID: termID})
 	}
 	slices.SortFunc(entries, func(left, right dictionaryEntry) int { return strings.Compare(left.key, right.key) })
+
+	// Copying in order makes adjacent keys adjacent in memory, so lookups miss the CPU cache less.
+	for index := range entries {
+		entries[index].key = strings.Clone(entries[index].key)
+	}
 	return entries
 }
 
