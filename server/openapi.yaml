@@ -531,7 +531,7 @@ paths:
   /trips/{id}/sos:
     post:
       operationId: raiseSos
-      summary: Opens an urgent report. Repeating it updates the position of the same report.
+      summary: Opens an urgent report. Repeating it updates the position of the same report, and reopens it.
       x-allow-suspended: true
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -828,6 +828,7 @@ paths:
     get:
       operationId: listReviewReports
       summary: Lists the queue as urgent, then safety, then oldest first.
+      description: Closed reports are listed latest first. Without `status`, a search covers every status and a plain list the unclosed ones.
       x-role: reviewer
       parameters:
         - { name: status, in: query, schema: { $ref: '#/components/schemas/ReportStatus' } }
@@ -1926,8 +1927,10 @@ components:
         position: { $ref: '#/components/schemas/Location' }
     ReportCounts:
       type: object
-      required: [open, inReview]
+      required: [open, inReview, urgent]
       properties:
+        # SOS alerts that nobody has taken, whatever the category filter.
+        urgent: { type: integer }
         open: { type: integer }
         inReview: { type: integer }
     ReviewReportPage:

@@ -12,6 +12,7 @@ CREATE TABLE users (
     erased_at         timestamptz
 );
 CREATE UNIQUE INDEX users_one_per_phone ON users (phone) WHERE deleted_at IS NULL;
+CREATE INDEX users_reviewers ON users (id) WHERE roles @> '["reviewer"]';
 CREATE INDEX users_awaiting_erasure ON users (deleted_at)
     WHERE deleted_at IS NOT NULL AND erased_at IS NULL;
 

@@ -37,7 +37,7 @@ CREATE TABLE vehicles (
     retired_at timestamptz
 );
 CREATE UNIQUE INDEX vehicles_one_current_per_captain ON vehicles (captain_id) WHERE retired_at IS NULL;
-CREATE INDEX vehicles_by_plate ON vehicles (plate);
+CREATE INDEX vehicles_by_plate ON vehicles (replace(plate, '-', ''));
 
 CREATE TABLE captain_availabilities (
     captain_id   uuid PRIMARY KEY REFERENCES users,
