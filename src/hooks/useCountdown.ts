@@ -37,3 +37,8 @@ export function useCountdown(deadline: Deadline): number {
 export function useIsBefore(deadline: Deadline): boolean {
   return useSyncExternalStore(subscribeToTicks, () => getRemainingSeconds(deadline) > 0);
 }
+
+/** Returns the server's time rounded down to `stepMs`, and re-renders at each step. */
+export function useServerTime(stepMs: number): number {
+  return useSyncExternalStore(subscribeToTicks, () => Math.floor(getServerNow() / stepMs) * stepMs);
+}

@@ -48,7 +48,7 @@ export function AuditTrail({ entries }: { entries: Schemas['AuditEntry'][] }) {
 
 function AuditRow({ entry }: { entry: Schemas['AuditEntry'] }) {
   const { t } = useTranslation();
-  const deletedName = t('review.deletedAccount');
+  const deletedName = t('rides.deletedUser');
 
   return (
     <Row gap={spacing.md} style={styles.entry}>

@@ -1,0 +1,22 @@
+import { getErrorMessage } from '../../api/errorMessage';
+import { useTakeReportMutation } from '../../api/reviewReports';
+import type { Schemas } from '../../api/types';
+import { showToast } from '../Toast';
+
+/** A refusal is a toast, because it usually removes the card or button that was pressed. */
+export function useTakeReport(reportId: string) {
+  const { mutateAsync, isPending } = useTakeReportMutation(reportId);
+
+  /** Resolves to whether the report is now hers. */
+  async function takeReport(input: Schemas['TakeInput'] = {}): Promise<boolean> {
+    try {
+      await mutateAsync(input);
+      return true;
+    } catch (error) {
+      showToast(getErrorMessage(error), 'error');
+      return false;
+    }
+  }
+
+  return { takeReport, isPending };
+}
