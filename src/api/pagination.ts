@@ -7,6 +7,7 @@ type PaginatedQueryOptions<P extends Page> = {
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<P>;
   enabled?: boolean;
   staleTime?: number;
+  gcTime?: number;
   refetchInterval?: number | false;
 };
 

@@ -9,6 +9,7 @@ import { SavedPlacesScreen } from '../screens/passenger/SavedPlacesScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { TripDetailScreen } from '../screens/history/TripDetailScreen';
 import { TripHistoryScreen } from '../screens/history/TripHistoryScreen';
+import { ReviewCaseScreen } from '../screens/reviewer/ReviewCaseScreen';
 import { HelpCenterScreen } from '../screens/support/HelpScreen';
 import { MyReportsScreen } from '../screens/support/MyReportsScreen';
 import { ReportFormScreen } from '../screens/support/ReportFormScreen';
@@ -77,6 +78,7 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
           <Stack.Screen name="TripDetail" component={TripDetailScreen} />
 
           {/* Reviewer */}
+          <Stack.Screen name="ReviewCase" component={ReviewCaseScreen} />
         </Stack.Group>
 
         {/* These screens stay open when a trip ends, and close when a new one starts. */}

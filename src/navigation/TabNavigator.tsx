@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { Role } from '../api/types';
 import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
 import { MyRidesScreen } from '../screens/history/MyRidesScreen';
+import { ReportsScreen } from '../screens/reviewer/ReportsScreen';
 import { HelpScreen } from '../screens/support/HelpScreen';
 import { WalletScreen } from '../screens/wallet/WalletScreen';
 import { useUser } from '../store/serverStateStore';
@@ -29,7 +30,8 @@ const TABS_BY_ROLE: Record<Role, TabScreens> = {
     // Profile
   },
   reviewer: {
-    // Reports, Captains, Bonuses, Profile
+    Reports: ReportsScreen,
+    // Captains, Bonuses, Profile
   },
 };
 

@@ -20,6 +20,7 @@ import (
 	"saheli/server/internal/placeimport"
 	"saheli/server/internal/places"
 	"saheli/server/internal/realtime"
+	"saheli/server/internal/review"
 	"saheli/server/internal/ride"
 	"saheli/server/internal/sms"
 	"saheli/server/internal/support"
@@ -74,7 +75,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	}
 
 	supportService := &support.Service{
-		DB: db, Clock: clock, Events: bus, Notifier: notifier, SMS: dependencies.SMS, OnCallPhone: settings.OnCallPhone,
+		DB: db, Clock: clock, Transactor: transactor, SMS: dependencies.SMS, OnCallPhone: settings.OnCallPhone,
 	}
 
 	accounts := &account.Service{DB: db, Clock: clock, Events: bus, IdentifierKey: []byte(settings.IdentifierKey)}
@@ -106,7 +107,11 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		},
 
 		Support: supportService,
-		Places:  placeIndex,
+		Review: &review.Service{
+			DB: db, Clock: clock, Transactor: transactor, Accounts: accounts, Trips: trips, Places: placeIndex,
+		},
+
+		Places: placeIndex,
 	}
 	router, err := httpapi.NewRouter(handlers, dependencies.ExtendRouter)
 	if err != nil {

@@ -16,6 +16,7 @@ func (a *App) ListJobs() []jobs.Job {
 		{Name: "dispatch requests", Interval: 5 * time.Second, Run: services.Rides.DispatchOpenRequests},
 		{Name: "evict expired assignments", Interval: time.Minute, Run: services.Tracking.EvictExpiredAssignments},
 		{Name: "delete old pings", Interval: time.Hour, Run: services.Tracking.DeleteOldPings},
+		{Name: "escalate SOS alerts", Interval: 2 * time.Second, Run: services.Support.EscalateAlerts},
 		{Name: "close revoked sockets", Interval: time.Minute, Run: services.Auth.CloseRevokedSockets},
 		{Name: "delete expired sessions", Interval: time.Hour, Run: services.Auth.DeleteExpired},
 		{Name: "load imported places", Interval: 10 * time.Second, Run: a.placeLoader.Refresh},

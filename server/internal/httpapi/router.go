@@ -18,6 +18,7 @@ import (
 	"saheli/server/internal/config"
 	"saheli/server/internal/membership"
 	"saheli/server/internal/places"
+	"saheli/server/internal/review"
 	"saheli/server/internal/ride"
 	"saheli/server/internal/support"
 	"saheli/server/internal/tracking"
@@ -51,6 +52,7 @@ type Handlers struct {
 	Wallet *wallet.Service
 
 	Support *support.Service
+	Review  *review.Service
 	Places  *places.Index
 }
 

@@ -34,7 +34,7 @@ var (
 type Service struct {
 	DB         *gorm.DB
 	Clock      clockwork.Clock
-	Transactor *realtime.Transactor
+	Transactor realtime.Transactor
 	Accounts   *account.Service
 	Trips      *trip.Service
 	Places     *places.Index

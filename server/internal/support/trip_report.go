@@ -11,7 +11,7 @@ import (
 )
 
 // OpenTripReport stores the report that a safety cancellation, an early end or an
-// unpaid fare opens, with trip.CancelReason. The caller runs PublishReport after commit.
+// unpaid fare opens, with trip.CancelReason. The caller passes it to AnnounceReport.
 func OpenTripReport(tx *gorm.DB, trip model.Trip, authorID uuid.UUID, source apigen.ReportSource) (model.Report, error) {
 	report := newTripReport(trip, authorID, source)
 	report.CancelReason = trip.CancelReason

@@ -115,6 +115,6 @@ func announce(events *realtime.Batch, trip model.Trip, event realtime.Event) {
 
 func openReport(tx *gorm.DB, events *realtime.Batch, trip model.Trip, authorID uuid.UUID, source apigen.ReportSource) error {
 	report, err := support.OpenTripReport(tx, trip, authorID, source)
-	events.Defer(func(bus *realtime.Bus) { support.PublishReport(bus, report) })
+	support.AnnounceReport(events, report)
 	return err
 }

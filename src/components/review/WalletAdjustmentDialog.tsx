@@ -112,7 +112,11 @@ export function WalletAdjustmentDialog({
         maxCodePoints={MAX_REASON_LENGTH}
       />
       <FieldError message={errors.root?.server?.message} />
-      <Button label={t('review.wallet.confirm')} pending={isSubmitting} onPress={submitAdjustment} />
+      <Button
+        label={t('review.wallet.confirm')}
+        pending={isSubmitting}
+        onPress={submitAdjustment}
+      />
       <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );

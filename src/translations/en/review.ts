@@ -42,7 +42,11 @@ export const review = {
     openInMaps: 'Open in Maps',
     noMapsApp: 'This phone has no maps app.',
   },
-  take: { action: 'Take report', byYou: 'You have this report', byOther: '{{name}} has this report' },
+  take: {
+    action: 'Take report',
+    byYou: 'You have this report',
+    byOther: '{{name}} has this report',
+  },
   takeOver: {
     action: 'Take over',
     title: 'Take over from {{name}}?',
