@@ -29,6 +29,26 @@ export function getKarachiCalendar(instant: Instant) {
   };
 }
 
+/** Epoch milliseconds of midnight in Karachi. A `day` or `monthIndex` out of range carries over. */
+export function getKarachiMidnight(year: number, monthIndex: number, day: number) {
+  return Date.UTC(year, monthIndex, day, -KARACHI_UTC_OFFSET_HOURS);
+}
+
+/** The Monday-start week that is `weekOffset` weeks after the week of `now`. `end` is exclusive. */
+export function getWeekPeriod(weekOffset: number, now: Instant = getServerNow()) {
+  const { year, monthIndex, day, weekday } = getKarachiCalendar(now);
+  const monday = day - ((weekday + 6) % 7) + 7 * weekOffset;
+  return {
+    start: getKarachiMidnight(year, monthIndex, monday),
+    end: getKarachiMidnight(year, monthIndex, monday + 7),
+  };
+}
+
+/** The last instant of a period whose `end` is exclusive. */
+export function getLastInstant(end: Instant) {
+  return new Date(end).getTime() - 1;
+}
+
 function getName(list: 'months' | 'weekdays' | 'shortWeekdays', index: number) {
   return i18n.t(`common.${list}`, { returnObjects: true })[index] ?? '';
 }
@@ -52,6 +72,19 @@ export function formatDate(instant: Instant, now: Instant = getServerNow()) {
   const { year, monthIndex, day } = getKarachiCalendar(instant);
   const date = `${day} ${getName('months', monthIndex)}`;
   return year === getKarachiCalendar(now).year ? date : `${date} ${year}`;
+}
+
+/** "4 – 10 January", "28 June – 4 July" or one date, for a period whose `end` is exclusive. */
+export function formatPeriod(start: Instant, end: Instant, now: Instant = getServerNow()) {
+  const first = getKarachiCalendar(start);
+  const last = getKarachiCalendar(getLastInstant(end));
+  const lastDate = formatDate(getLastInstant(end), now);
+  if (first.epochDay === last.epochDay) return lastDate;
+  const isSameMonth = first.year === last.year && first.monthIndex === last.monthIndex;
+  return i18n.t('common.time.period', {
+    first: isSameMonth ? first.day : formatDate(start, now),
+    last: lastDate,
+  });
 }
 
 export function formatWeekday(instant: Instant, length: 'long' | 'short' = 'long') {

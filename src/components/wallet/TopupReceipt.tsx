@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { WalletTransaction } from '../../api/wallet';
-import { getServerNow } from '../../store/serverClock';
 import { useServerState } from '../../store/serverStateStore';
 import { colors, spacing } from '../../themes';
 import { i18n } from '../../translations';
 import { formatDateTime } from '../../utils/dates';
 import { formatMoney } from '../../utils/format';
 import { ListCard } from '../Card';
-import { IconTile } from '../IconTile';
 import { Money } from '../Money';
+import { Outcome } from '../Outcome';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
@@ -35,33 +34,23 @@ export function TopupReceipt({ topup }: { topup: WalletTransaction }) {
   const balance = useServerState((state) => state.captain?.balance) ?? 0;
   const { status, amount, providerRef, createdAt } = topup;
   const provider = topup.provider ? t(`wallet.providers.${topup.provider}`) : '';
-  const { title, message } = describeOutcome(topup, provider);
 
   return (
     <>
-      <View aria-live="polite" style={styles.outcome}>
-        <IconTile icon={STATUS_ICONS[status]} tone={status} size={76} round />
+      <View style={styles.outcome}>
+        <Outcome icon={STATUS_ICONS[status]} tone={status} {...describeOutcome(topup, provider)} />
         <Money
           amount={amount}
           variant="figureHero"
           color={status === 'success' ? 'price' : 'text'}
         />
-        <Text role="heading" variant="sheetTitle" centered>
-          {title}
-        </Text>
-        <Text color="textSecondary" centered>
-          {message}
-        </Text>
         {status === 'pending' && (
           <ActivityIndicator aria-label={t('wallet.statuses.pending')} color={colors.action} />
         )}
       </View>
       <ListCard>
         <ReceiptRow label={t('wallet.topup.provider')} value={provider} />
-        <ReceiptRow
-          label={t('wallet.receipt.time')}
-          value={formatDateTime(createdAt, getServerNow())}
-        />
+        <ReceiptRow label={t('wallet.receipt.time')} value={formatDateTime(createdAt)} />
         {!!providerRef && <ReceiptRow label={t('wallet.receipt.reference')} value={providerRef} />}
         <ReceiptRow label={t('wallet.receipt.balance')} value={formatMoney(balance)} />
       </ListCard>

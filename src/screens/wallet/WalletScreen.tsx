@@ -9,7 +9,6 @@ import { TabScreen } from '../../components/TabScreen';
 import { BalanceCard } from '../../components/wallet/BalanceCard';
 import { LedgerRow } from '../../components/wallet/LedgerRow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { getServerNow } from '../../store/serverClock';
 import { formatDay } from '../../utils/dates';
 
 export function WalletScreen() {
@@ -23,7 +22,7 @@ export function WalletScreen() {
         query={ledgerQuery}
         grouped
         header={<BalanceCard onTopUp={() => navigation.navigate('Topup')} />}
-        getSectionLabel={({ createdAt }) => formatDay(createdAt, getServerNow())}
+        getSectionLabel={({ createdAt }) => formatDay(createdAt)}
         renderItem={({ item }) => <LedgerRow transaction={item} />}
         emptyState={
           <EmptyState

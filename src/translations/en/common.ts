@@ -36,6 +36,7 @@ export const common = {
     lateEvening: '{{time}} pm',
     night: '{{time}} am',
     dayAndTime: '{{day}}, {{time}}',
+    period: '{{first}} – {{last}}',
     today: 'Today',
     yesterday: 'Yesterday',
     thisWeek: 'This week',

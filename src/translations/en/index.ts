@@ -1,5 +1,6 @@
 import { account } from './account';
 import { auth } from './auth';
+import { bonuses } from './bonuses';
 import { booking } from './booking';
 import { captain } from './captain';
 import { chat } from './chat';
@@ -23,6 +24,7 @@ import { wallet } from './wallet';
 export const en = {
   account,
   auth,
+  bonuses,
   booking,
   captain,
   chat,

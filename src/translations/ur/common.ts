@@ -38,6 +38,7 @@ export const common: typeof english = {
     lateEvening: 'رات {{time}}',
     night: 'رات {{time}}',
     dayAndTime: '{{day}}، {{time}}',
+    period: '{{first}} تا {{last}}',
     today: 'آج',
     yesterday: 'کل',
     thisWeek: 'اس ہفتے',
