@@ -9,6 +9,7 @@ import { SavedPlacesScreen } from '../screens/passenger/SavedPlacesScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { TripDetailScreen } from '../screens/history/TripDetailScreen';
 import { TripHistoryScreen } from '../screens/history/TripHistoryScreen';
+import { BonusFormScreen } from '../screens/reviewer/BonusFormScreen';
 import { ReviewCaseScreen } from '../screens/reviewer/ReviewCaseScreen';
 import { HelpCenterScreen } from '../screens/support/HelpScreen';
 import { MyReportsScreen } from '../screens/support/MyReportsScreen';
@@ -78,6 +79,7 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
           <Stack.Screen name="TripDetail" component={TripDetailScreen} />
 
           {/* Reviewer */}
+          <Stack.Screen name="BonusForm" component={BonusFormScreen} />
           <Stack.Screen name="ReviewCase" component={ReviewCaseScreen} />
         </Stack.Group>
 

@@ -4,8 +4,10 @@ import type { ComponentType } from 'react';
 import type { Role } from '../api/types';
 import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
 import { MyRidesScreen } from '../screens/history/MyRidesScreen';
+import { BonusesScreen } from '../screens/reviewer/BonusesScreen';
 import { ReportsScreen } from '../screens/reviewer/ReportsScreen';
 import { HelpScreen } from '../screens/support/HelpScreen';
+import { PerformanceScreen } from '../screens/wallet/PerformanceScreen';
 import { WalletScreen } from '../screens/wallet/WalletScreen';
 import { useUser } from '../store/serverStateStore';
 import type { TabParamList } from './routes';
@@ -25,12 +27,14 @@ const TABS_BY_ROLE: Record<Role, TabScreens> = {
   },
   captain: {
     Wallet: WalletScreen,
+    Performance: PerformanceScreen,
     Help: HelpScreen,
     // Home, Wallet, Performance
     // Profile
   },
   reviewer: {
     Reports: ReportsScreen,
+    Bonuses: BonusesScreen,
     // Captains, Bonuses, Profile
   },
 };
