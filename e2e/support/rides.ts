@@ -14,6 +14,12 @@ const STAGES = ['heading', 'arrived', 'on_trip', 'completed'] as const;
 
 type RequestOverrides = Partial<Schemas['RideRequestInput']>;
 
+/** Completes role choice for a new number, which then has no history. */
+export async function registerPassenger(user: ApiClient, name = 'Ayesha Khan') {
+  await user.patch('/me', { name, genderDeclared: 'female', activeRole: 'passenger' });
+  return user;
+}
+
 export function goOnline(captain: ApiClient, position = CAPTAIN_POSITION) {
   return captain.put('/captain/availability', { online: true, ...position });
 }

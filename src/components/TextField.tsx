@@ -61,7 +61,7 @@ export function TextField({
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput;
   const { fontFamily, fontSize } = getTextStyle(
-    figures ? 'figure' : 'input',
+    figures && inputProps.value ? 'figure' : 'input',
     containsUrdu(inputProps.value || (inputProps.placeholder ?? '')),
   );
 

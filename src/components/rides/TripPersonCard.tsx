@@ -7,6 +7,7 @@ import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { ListRow } from '../ListRow';
+import { Pill } from '../Pill';
 import { Plate } from '../Plate';
 import { Row } from '../Row';
 import { Stars } from '../Stars';
@@ -26,7 +27,7 @@ export function TripPersonCard({ trip, isCaptain }: { trip: Trip; isCaptain: boo
         flush
         leading={<Avatar name={name} photo={photo} />}
         title={name}
-        subtitle={isCaptain ? t('rides.detail.passenger') : `${colour} ${make} ${model}`}
+        subtitle={isCaptain ? t('rides.detail.passenger') : t('trip.vehicle', { colour, make, model })}
         trailing={!isCaptain && !!plate && <Plate plate={plate} />}
       />
       {trip.rating && <RatingSummary rating={trip.rating} />}
@@ -34,7 +35,7 @@ export function TripPersonCard({ trip, isCaptain }: { trip: Trip; isCaptain: boo
   );
 }
 
-function RatingSummary({ rating: { stars, comment } }: { rating: Schemas['Rating'] }) {
+function RatingSummary({ rating: { stars, tags = [], comment } }: { rating: Schemas['Rating'] }) {
   const { t } = useTranslation();
 
   return (
@@ -44,6 +45,7 @@ function RatingSummary({ rating: { stars, comment } }: { rating: Schemas['Rating
         <Text variant="label">{t('rides.detail.rating')}</Text>
         <Stars count={stars} size={20} />
       </Row>
+{tags.length > 0 && (<Row wrap>{tags.map((tag) => (<Pill key={tag} label={t(`rating.tags.${tag}`)} />))}</Row>)}
       {!!comment && <Text color="textSecondary">{comment}</Text>}
     </>
   );

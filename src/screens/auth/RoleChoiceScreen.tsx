@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { setServerError } from '../../api/errorMessage';
@@ -17,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useUser } from '../../store/serverStateStore';
+import { spacing } from '../../themes';
 import type { TranslationKey } from '../../translations';
 import { createTextSchema } from '../../utils/typedInput';
 
@@ -60,13 +61,24 @@ export function RoleChoiceScreen() {
       }
       footer={
         <>
+      <Controller
+        control={form.control}
+        name="isDeclared"
+        render={({ field }) => (
+          <Checkbox
+            label={t('auth.role.declaration')}
+            checked={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
           <FieldError message={form.formState.errors.isDeclared?.message} />
           {!!serverError && <Banner tone="failed" message={serverError} />}
           <Button label={t('common.continue')} pending={updateMe.isPending} onPress={submit} />
         </>
       }
     >
-      <View>
+      <View style={styles.heading}>
         <Text role="heading" variant="screenTitle">
           {t('auth.role.title')}
         </Text>
@@ -85,17 +97,10 @@ export function RoleChoiceScreen() {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <Controller
-        control={form.control}
-        name="isDeclared"
-        render={({ field }) => (
-          <Checkbox
-            label={t('auth.role.declaration')}
-            checked={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs, marginBottom: spacing.xs },
+});

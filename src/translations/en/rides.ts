@@ -40,7 +40,7 @@ export const rides = {
     completed: 'Reached the drop-off',
     payment: 'Payment',
     fare: 'Fare',
-    paidInCash: 'Paid in cash',
+    paidInCash: 'In cash',
     unpaid: 'Marked as not paid',
     commission: 'Commission',
     earnings: 'You earned',

@@ -37,7 +37,7 @@ export const rides: typeof english = {
     completed: 'منزل پر پہنچیں',
     payment: 'ادائیگی',
     fare: 'کرایہ',
-    paidInCash: 'نقد ادا ہوا',
+    paidInCash: 'نقد',
     unpaid: 'ادا نہ ہونے کی اطلاع دی گئی',
     commission: 'کمیشن',
     earnings: 'آپ کی کمائی',

@@ -1,0 +1,58 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { fakeApi } from '../../../test/fakeApi';
+import { buildState, buildUser } from '../../../test/fixtures';
+import { renderApp } from '../../../test/renderApp';
+
+function renderRoleChoice() {
+  return renderApp({
+    state: buildState({ user: buildUser({ name: '', roles: [], activeRole: undefined }) }),
+  });
+}
+
+async function submitAs(role: RegExp, name: string) {
+  await userEvent.press(screen.getByRole('radio', { name: role }));
+  await userEvent.paste(screen.getByLabelText('Your name'), name);
+  await userEvent.press(screen.getByRole('checkbox', { name: 'I confirm that I am a woman' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+}
+
+it.each([
+  { input: /Passenger/, expected: 'passenger' },
+  { input: /Captain/, expected: 'captain' },
+])('registers her as a $expected', async ({ input, expected }) => {
+  fakeApi.on('patch', '/me', ({ body }) => {
+    fakeApi.updateState({ user: buildUser({ ...body, roles: [body.activeRole] }) });
+    return fakeApi.state.user;
+  });
+  await renderRoleChoice();
+
+  await submitAs(input, ' عائشہ خان ');
+
+  expect(await screen.findByRole('tab', { name: 'Help' })).toBeOnTheScreen();
+  expect(fakeApi.getRequests('patch', '/me')[0].body).toEqual({
+    activeRole: expected,
+    name: 'عائشہ خان',
+    genderDeclared: 'female',
+  });
+});
+
+it('requires a name and the declaration', async () => {
+  await renderRoleChoice();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+
+  expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
+  expect(screen.getByText(/Saheli is only for women/)).toBeOnTheScreen();
+  expect(fakeApi.getRequests('patch', '/me')).toEqual([]);
+});
+
+it('keeps her answers when saving fails', async () => {
+  fakeApi.fail('patch', '/me', 'NETWORK');
+  await renderRoleChoice();
+
+  await submitAs(/Captain/, 'Sana');
+
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Sana');
+});

@@ -1,0 +1,130 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { fakeApi } from '../../../test/fakeApi';
+import { buildReport, buildTrip } from '../../../test/fixtures';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { navigationRef } from '../../navigation/navigationRef';
+
+const DESCRIPTION = 'I left a brown wallet 👛';
+
+beforeEach(() => {
+  const trip = buildTrip({ status: 'completed' });
+  fakeApi.on('get', '/trips', { items: [trip] });
+  fakeApi.on('get', '/trips/{id}', trip);
+  fakeApi.on('post', '/reports', ({ body }) => buildReport(body));
+});
+
+function renderForm() {
+  return renderApp({ route: ['ReportForm'] });
+}
+
+async function fillForm(description = DESCRIPTION) {
+  await userEvent.press(screen.getByRole('radio', { name: 'Lost item' }));
+  await userEvent.paste(screen.getByLabelText('What happened?'), description);
+}
+
+function submitForm() {
+  return userEvent.press(screen.getByRole('button', { name: 'Send report' }));
+}
+
+function reopenForm() {
+  return act(async () => navigationRef.navigate('ReportForm'));
+}
+
+it('sends the report with the chosen trip and shows its reference', async () => {
+  await renderForm();
+  await fillForm();
+  await userEvent.press(screen.getByRole('button', { name: /Not about a trip/ }));
+  await userEvent.press(await screen.findByRole('radio', { name: /Sana Malik/ }));
+
+  await submitForm();
+
+  expect(await screen.findByText('R-1048')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('post', '/reports').map(({ body }) => body)).toEqual([
+    { id: expect.any(String), category: 'lost_item', tripId: 'trip-1', description: DESCRIPTION },
+  ]);
+});
+
+it('lets her remove the trip that the form was opened for', async () => {
+  await renderApp({ route: ['ReportForm', { tripId: 'trip-1' }] });
+  await fillForm();
+  await userEvent.press(await screen.findByRole('button', { name: /F-8 Markaz to NUST/ }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Not about a trip' }));
+
+  await submitForm();
+
+  await screen.findByText('R-1048');
+  expect(fakeApi.getRequests('post', '/reports')[0].body).not.toHaveProperty('tripId');
+});
+
+it('requires a category and a description', async () => {
+  await renderForm();
+
+  await submitForm();
+
+  expect(await screen.findByText('Choose what the problem is about.')).toBeOnTheScreen();
+  expect(screen.getByText('Tell us what happened.')).toBeOnTheScreen();
+});
+
+it('refuses a description over 2,000 code points and keeps it', async () => {
+  await renderForm();
+  await fillForm('🌸'.repeat(2001));
+
+  await submitForm();
+
+  expect(await screen.findByText(/This is too long/)).toBeOnTheScreen();
+  expect(screen.getByText('2001/2000')).toBeOnTheScreen();
+});
+
+it('offers the police number for a safety problem', async () => {
+  await renderForm();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Safety' }));
+
+  expect(screen.getByRole('button', { name: 'Call 15' })).toBeOnTheScreen();
+});
+
+it('restores the draft after a restart', async () => {
+  const adapters = await renderForm();
+  await fillForm();
+
+  await restartApp(adapters);
+  await reopenForm();
+
+  expect(screen.getByRole('radio', { name: 'Lost item' })).toBeChecked();
+  expect(screen.getByLabelText('What happened?')).toHaveDisplayValue(DESCRIPTION);
+});
+
+it('starts empty after a report was sent', async () => {
+  await renderForm();
+  await fillForm();
+  await submitForm();
+  await screen.findByText('R-1048');
+
+  await reopenForm();
+
+  expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('');
+});
+
+it('queues the report while offline and confirms it once online', async () => {
+  const { network } = await renderForm();
+  act(() => network.setConnected(false));
+  await fillForm();
+
+  await submitForm();
+  expect(await screen.findByRole('heading', { name: 'Your report is saved' })).toBeOnTheScreen();
+  act(() => network.setConnected(true));
+
+  expect(await screen.findByText('R-1048')).toBeOnTheScreen();
+});
+
+it('returns a refused report to the form with its text', async () => {
+  fakeApi.fail('post', '/reports', 'TRIP_NOT_FOUND');
+  await renderForm();
+  await fillForm();
+  await submitForm();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Edit and send again' }));
+
+  expect(screen.getByLabelText('What happened?')).toHaveDisplayValue(DESCRIPTION);
+});
