@@ -12,7 +12,11 @@ export function createReport(author: ApiClient, overrides: Partial<Schemas['Repo
 }
 
 /** Takes the report and replies to it. */
-export async function answerReport(reviewer: ApiClient, reportId: string, answer: Omit<Schemas['AnswerInput'], 'id'>) {
+export async function answerReport(
+  reviewer: ApiClient,
+  reportId: string,
+  answer: Omit<Schemas['AnswerInput'], 'id'>,
+) {
   await reviewer.post(`/review/reports/${reportId}/take`, {});
   await reviewer.post(`/review/reports/${reportId}/replies`, { id: randomUUID(), ...answer });
 }

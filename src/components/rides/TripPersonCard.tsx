@@ -27,7 +27,9 @@ export function TripPersonCard({ trip, isCaptain }: { trip: Trip; isCaptain: boo
         flush
         leading={<Avatar name={name} photo={photo} />}
         title={name}
-        subtitle={isCaptain ? t('rides.detail.passenger') : t('trip.vehicle', { colour, make, model })}
+        subtitle={
+          isCaptain ? t('rides.detail.passenger') : t('trip.vehicle', { colour, make, model })
+        }
         trailing={!isCaptain && !!plate && <Plate plate={plate} />}
       />
       {trip.rating && <RatingSummary rating={trip.rating} />}
@@ -45,7 +47,13 @@ function RatingSummary({ rating: { stars, tags = [], comment } }: { rating: Sche
         <Text variant="label">{t('rides.detail.rating')}</Text>
         <Stars count={stars} size={20} />
       </Row>
-{tags.length > 0 && (<Row wrap>{tags.map((tag) => (<Pill key={tag} label={t(`rating.tags.${tag}`)} />))}</Row>)}
+      {tags.length > 0 && (
+        <Row wrap>
+          {tags.map((tag) => (
+            <Pill key={tag} label={t(`rating.tags.${tag}`)} />
+          ))}
+        </Row>
+      )}
       {!!comment && <Text color="textSecondary">{comment}</Text>}
     </>
   );

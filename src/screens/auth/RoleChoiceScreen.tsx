@@ -61,17 +61,17 @@ export function RoleChoiceScreen() {
       }
       footer={
         <>
-      <Controller
-        control={form.control}
-        name="isDeclared"
-        render={({ field }) => (
-          <Checkbox
-            label={t('auth.role.declaration')}
-            checked={field.value}
-            onChange={field.onChange}
+          <Controller
+            control={form.control}
+            name="isDeclared"
+            render={({ field }) => (
+              <Checkbox
+                label={t('auth.role.declaration')}
+                checked={field.value}
+                onChange={field.onChange}
+              />
+            )}
           />
-        )}
-      />
           <FieldError message={form.formState.errors.isDeclared?.message} />
           {!!serverError && <Banner tone="failed" message={serverError} />}
           <Button label={t('common.continue')} pending={updateMe.isPending} onPress={submit} />

@@ -18,6 +18,7 @@ import { useFlow } from '../../navigation/useFlow';
 import { rebookRoute } from '../../store/bookingDraftStore';
 import { useUser } from '../../store/serverStateStore';
 import { formatDateTime } from '../../utils/dates';
+import { getTripRole } from '../../utils/tripStatus';
 
 export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>) {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
     );
   }
   const { pickup, dropoff, pickupNote, captain } = trip;
-  const isCaptain = captain.id === user.id;
+  const isCaptain = getTripRole(trip, user.id) === 'captain';
 
   const footer = (
     <Row>
