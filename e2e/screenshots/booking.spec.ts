@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ApiClient } from '../support/apiClient';
+import { searchDestination } from '../support/booking';
+import { expect, test, TEST_LOGINS } from '../support/fixtures';
+import { createRequest, DROPOFF, sendOffer } from '../support/rides';
+
+const phone = TEST_LOGINS.passenger;
+
+function saveCampus(api: ApiClient) {
+  return api.post('/me/places', { id: randomUUID(), kind: 'work', label: 'Campus', ...DROPOFF });
+}
+
+test('search and map pin', async ({ openApp, capture, t }) => {
+  const app = await openApp({ phone });
+  const { page } = app;
+  const searchField = page.getByRole('textbox', { name: t('places.search.label') });
+  await expect(page.getByText(/F-8|ایف/).first()).toBeVisible();
+
+  await searchDestination(page, t, 'qqqqzz');
+  await expect(page.getByText(t('places.search.noResultsTitle'))).toBeVisible();
+  await capture(app, 'booking-search-no-results');
+
+  await searchField.fill('centaurus');
+  const result = page.getByRole('button', { name: /Centaurus|سینٹورس/ }).first();
+  await result.click();
+  const confirmButton = page.getByRole('button', { name: t('places.pin.confirm.dropoff') });
+  await expect(confirmButton).toBeVisible();
+  await capture(app, 'booking-map-pin');
+
+  await confirmButton.click();
+  await expect(page.getByRole('radiogroup')).toBeVisible();
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await capture(app, 'booking-home');
+
+  await page.getByRole('button', { name: t('places.titles.dropoff') }).click();
+  await expect(page.getByText(t('places.recent.clear'))).toBeVisible();
+  await capture(app, 'booking-search');
+
+  await searchField.fill('hospital');
+  await expect(page.getByRole('button', { name: /Hospital|ہسپتال/ }).first()).toBeVisible();
+  await capture(app, 'booking-search-results');
+});
+
+test('home without location, network or map', async ({ openApp, capture, t }) => {
+  const app = await openApp({ phone, locationPermission: 'blocked' });
+  await expect(app.page.getByText(t('booking.locationProblems.denied'))).toBeVisible();
+  await capture(app, 'booking-home-location-denied');
+
+  await app.setDevice({ locationPermission: 'granted', isConnected: false, isMapAvailable: false });
+  await expect(app.page.getByText(t('map.loadFailed'))).toBeVisible();
+  await capture(app, 'booking-home-offline');
+});
+
+test('fare preview', async ({ openApp, openApi, capture, t }) => {
+  await saveCampus(await openApi(phone));
+  const app = await openApp({ phone });
+  const { page } = app;
+  await expect(page.getByText(/F-8|ایف/).first()).toBeVisible();
+
+  await page.getByRole('button', { name: 'Campus' }).click();
+  await expect(page.getByRole('radiogroup')).toBeVisible();
+  await capture(app, 'booking-fare');
+
+  await page.getByRole('button', { name: t('booking.fare.edit', { amount: 'Rs 460' }) }).click();
+  await page.getByRole('textbox').fill('900');
+  await page.getByRole('button', { name: t('common.done') }).click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await capture(app, 'booking-fare-typed');
+
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('button', { name: t('booking.note.add') }).click();
+  await capture(app, 'booking-pickup-note');
+
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await app.setDevice({ isConnected: false });
+  await capture(app, 'booking-fare-offline');
+});
+
+test('saved place', async ({ openApp, capture, t }) => {
+  const app = await openApp({ phone });
+  const { page } = app;
+
+  await page.getByRole('button', { name: t('places.saved.addKind.home') }).click();
+  await page.getByRole('button', { name: t('places.search.chooseOnMap') }).click();
+  await page.getByRole('button', { name: t('places.pin.confirm.place') }).click();
+  await expect(page.getByText(t('places.saved.addressHint'))).toBeVisible();
+  await capture(app, 'booking-saved-place-form');
+});
+
+test('offers', async ({ openApp, openApi, server, capture, t }) => {
+  const request = await createRequest(await openApi(phone));
+  const app = await openApp({ phone });
+  const { page } = app;
+  await expect(page.getByText(t('booking.offers.waitingCardTitle'))).toBeVisible();
+  await capture(app, 'booking-offers-waiting');
+
+  await sendOffer(await openApi(TEST_LOGINS.captain), request);
+  await sendOffer(await openApi(TEST_LOGINS.secondCaptain), request, 560);
+  await expect(page.getByText(t('booking.offers.title', { count: 2 }))).toBeVisible();
+  await capture(app, 'booking-offers');
+
+  await page.getByRole('button', { name: t('booking.offers.cancel') }).click();
+  await capture(app, 'booking-offers-cancel');
+
+  await page.getByRole('button', { name: t('booking.offers.keepWaiting') }).click();
+  await server.advanceClock(180);
+  await expect(page.getByText(t('booking.expired.title'))).toBeVisible();
+  await capture(app, 'booking-request-expired');
+});
