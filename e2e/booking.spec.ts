@@ -86,5 +86,7 @@ test('reaches the trip when the accept response is lost', async ({ openApp, open
   await expect(page.getByText(offer.captain.vehicle.plate)).toBeVisible();
   const { trip } = await captain.get<Schemas['State']>('/me/state');
   expect(trip?.requestId).toBe(request.id);
-  expect(await server.queryDatabase(`SELECT id FROM trips WHERE status = 'heading'`)).toBe(trip?.id);
+  expect(await server.queryDatabase(`SELECT id FROM trips WHERE status = 'heading'`)).toBe(
+    trip?.id,
+  );
 });

@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -24,14 +23,15 @@ function getNextBookingRoute(): Route {
 }
 
 function replacePickerRoutes(target: PlacePickerParams['target'], nextRoute: Route | undefined) {
+  const state = navigationRef.getRootState();
+  // A double tap must not leave two copies of the next screen.
+  const keptRoutes = state.routes.filter(
+    ({ name, params }) =>
+      name !== nextRoute?.name && !(params && 'target' in params && params.target === target),
+  );
+  const routes = nextRoute ? [...keptRoutes, { ...nextRoute, key: randomUUID() }] : keptRoutes;
   Keyboard.dismiss();
-  navigationRef.dispatch((state) => {
-    const keptRoutes = state.routes.filter(
-      ({ params }) => !(params && 'target' in params && params.target === target),
-    );
-    const routes = nextRoute ? [...keptRoutes, { ...nextRoute, key: randomUUID() }] : keptRoutes;
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-  });
+  navigationRef.resetRoot({ ...state, routes, index: routes.length - 1 });
 }
 
 /** Applies a chosen place to its target, and replaces the picker's screens with the next one. */

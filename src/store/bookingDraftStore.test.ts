@@ -1,4 +1,10 @@
-import { applyGpsFix, resetBookingDraft, setOfferedFare, setPickup, useBookingDraftStore } from './bookingDraftStore';
+import {
+  applyGpsFix,
+  resetBookingDraft,
+  setOfferedFare,
+  setPickup,
+  useBookingDraftStore,
+} from './bookingDraftStore';
 
 const POSITION = { lat: 33.7112, lng: 73.0403 };
 

@@ -1,6 +1,12 @@
 import { getPlaceLabel, namePointAfter } from './placeNames';
 
-const PLACE = { name: 'PIMS', address: 'G-8, Islamabad', category: 'hospital', lat: 33.7, lng: 73 } as const;
+const PLACE = {
+  name: 'PIMS',
+  address: 'G-8, Islamabad',
+  category: 'hospital',
+  lat: 33.7,
+  lng: 73,
+} as const;
 
 it.each([
   { input: { name: 'NUST', address: 'H-12, Islamabad' }, expected: 'NUST, H-12' },

@@ -5,7 +5,13 @@ import { pressButton, stubBookingApi } from '../../../test/booking';
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
-import { buildOffer, buildRequest, buildState, buildTimestamp, buildTrip } from '../../../test/fixtures';
+import {
+  buildOffer,
+  buildRequest,
+  buildState,
+  buildTimestamp,
+  buildTrip,
+} from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
 import type { Offer, RideRequest } from '../../api/types';
 
@@ -19,6 +25,12 @@ async function closeRequest(request: RideRequest) {
   fakeApi.on('get', '/requests/{id}', request);
   fakeApi.updateState({ request: undefined });
   await fakeSocket.emit('request.closed', { requestId: request.id, status: request.status });
+}
+
+/** Runs timers for the last second only, which spares the test most animation frames. */
+async function advanceClock(seconds: number) {
+  jest.setSystemTime(Date.now() + (seconds - 1) * 1000);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
 beforeEach(() => {
@@ -71,10 +83,10 @@ it.each([
   fakeApi.updateState({ offers: [offer] });
   await fakeSocket.emit('offer.sent', offer);
 
-  await act(() => jest.advanceTimersByTimeAsync(29_000));
+  await advanceClock(29);
   expect(screen.getByRole('button', { name: ACCEPT_LABEL })).toBeOnTheScreen();
 
-  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await advanceClock(2);
   expect(screen.queryByText('Sana Malik')).not.toBeOnTheScreen();
 });
 
@@ -145,16 +157,19 @@ it('cancels the request after she confirms', async () => {
 it.each([
   { offeredFare: 500, expected: 550 },
   { offeredFare: 690, expected: 690 },
-])('rebooks an expired Rs $offeredFare request for Rs $expected', async ({ offeredFare, expected }) => {
-  const request = buildRequest({ offeredFare, pickupNote: 'Gate 2' });
-  await renderOffers([], request);
-  await closeRequest({ ...request, status: 'expired' });
+])(
+  'rebooks an expired Rs $offeredFare request for Rs $expected',
+  async ({ offeredFare, expected }) => {
+    const request = buildRequest({ offeredFare, pickupNote: 'Gate 2' });
+    await renderOffers([], request);
+    await closeRequest({ ...request, status: 'expired' });
 
-  await pressButton(`Book again for Rs ${expected}`);
+    await pressButton(`Book again for Rs ${expected}`);
 
-  await screen.findByText('Finding a captain');
-  expect(fakeApi.state.request).toMatchObject({ offeredFare: expected, pickupNote: 'Gate 2' });
-});
+    await screen.findByText('Finding a captain');
+    expect(fakeApi.state.request).toMatchObject({ offeredFare: expected, pickupNote: 'Gate 2' });
+  },
+);
 
 it('opens the fare preview to change an expired request', async () => {
   await renderOffers();

@@ -1,6 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPlace, buildSavedPlace, pressButton, searchPlaces, stubBookingApi } from '../../../test/booking';
+import {
+  buildPlace,
+  buildSavedPlace,
+  pressButton,
+  searchPlaces,
+  stubBookingApi,
+} from '../../../test/booking';
 import { createFakeAdapters, DEFAULT_POSITION } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { renderApp, restartApp } from '../../../test/renderApp';

@@ -101,7 +101,9 @@ it('drops the name of an approximate place whose pin she moves far away', async 
   act(() => map.dragTo({ lat: DROPOFF.lat + 0.05, lng: DROPOFF.lng }));
   await pressButton('Confirm drop-off');
 
-  expect(await screen.findByRole('button', { name: 'Drop-off: Pinned location' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Drop-off: Pinned location' }),
+  ).toBeOnTheScreen();
 });
 
 it('goes back from the fare preview to the home screen, not to the picker', async () => {

@@ -19,7 +19,10 @@ const [taskName, task] = jest.mocked(TaskManager.defineTask).mock.calls[0]!;
 
 function buildPosition(timestamp: number, heading = 90): Location.LocationObject {
   const unknowns = { altitude: null, altitudeAccuracy: null, speed: null };
-  return { timestamp, coords: { latitude: 33.7, longitude: 73, accuracy: 12, heading, ...unknowns } };
+  return {
+    timestamp,
+    coords: { latitude: 33.7, longitude: 73, accuracy: 12, heading, ...unknowns },
+  };
 }
 
 async function deliverPositions(...timestamps: number[]) {

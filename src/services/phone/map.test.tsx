@@ -44,7 +44,10 @@ function renderMap(overrides: Partial<MapViewProps> = {}) {
 }
 
 function moveCamera(center: [number, number], isGestureActive: boolean) {
-  getProps(Mapbox.MapView).onCameraChanged({ properties: { center }, gestures: { isGestureActive } });
+  getProps(Mapbox.MapView).onCameraChanged({
+    properties: { center },
+    gestures: { isGestureActive },
+  });
 }
 
 beforeEach(() => jest.useFakeTimers());
