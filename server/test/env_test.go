@@ -41,6 +41,8 @@ type testEnv struct {
 
 	fakeProvider    *fixture.WalletProvider
 	walletProviders payment.Providers
+	// logHandler replaces the default, which writes warnings to the test output.
+	logHandler slog.Handler
 
 	db        *gorm.DB
 	app       *app.App
@@ -78,6 +80,9 @@ func newTestEnv(t *testing.T) *testEnv {
 func (env *testEnv) startInstance(t *testing.T) *testEnv {
 	instance := *env
 	log := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
+	if env.logHandler != nil {
+		log = slog.New(env.logHandler)
+	}
 	var err error
 	instance.db, err = database.Open(env.settings.Database, env.clock, log)
 	require.NoError(t, err)

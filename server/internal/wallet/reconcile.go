@@ -79,16 +79,17 @@ func (s *Service) claimDueTopups(ctx context.Context) ([]model.WalletTransaction
 
 // inquireTopup stores the provider's answer, and fails a top-up that is still unconfirmed after pendingTimeout.
 func (s *Service) inquireTopup(ctx context.Context, topup model.WalletTransaction) error {
+	isPending := topup.Status == apigen.TransactionStatusPending
+	isOverdue := isPending && s.Clock.Since(topup.CreatedAt) >= pendingTimeout
 	outcome, err := s.fetchOutcome(ctx, topup)
 	if err != nil {
 		s.Log.Warn("status inquiry failed", "reference", *topup.ProviderRef, "error", err)
 		outcome = payment.Pending
 	}
-	isPending := topup.Status == apigen.TransactionStatusPending
 	switch {
 	case outcome == payment.Paid:
 		return s.creditTopup(ctx, topup)
-	case outcome == payment.Pending && isPending && s.Clock.Since(topup.CreatedAt) >= pendingTimeout:
+	case outcome == payment.Pending && isOverdue:
 		return s.failTopup(ctx, topup, payment.NewFailure(apigen.TopupFailureExpired, ""))
 	// A mismatch replaces an earlier failure, because it means that money has moved.
 	case outcome != payment.Pending && (isPending || outcome.Failure == apigen.TopupFailureAmountMismatch):
