@@ -59,12 +59,32 @@ paths:
       security: []
       parameters:
         - { name: token, in: path, required: true, schema: { type: string } }
+        - name: lang
+          in: query
+          description: Either en or ur. It overrides Accept-Language.
+          schema: { type: string }
       responses:
         '200':
           description: OK
           content:
             text/html:
               schema: { type: string }
+        '404':
+          description: The same page for a revoked, an expired and an unknown link.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /share-assets/{name}:
+    get:
+      operationId: getShareAsset
+      summary: Returns a style sheet, script, image or font of the share page.
+      tags: [plain]
+      security: []
+      parameters:
+        - { name: name, in: path, required: true, schema: { type: string } }
+      responses:
+        '200': { description: OK }
         default: { $ref: '#/components/responses/Error' }
   /auth/codes:
     post:

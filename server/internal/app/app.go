@@ -22,6 +22,7 @@ import (
 	"saheli/server/internal/realtime"
 	"saheli/server/internal/review"
 	"saheli/server/internal/ride"
+	"saheli/server/internal/sharepage"
 	"saheli/server/internal/sms"
 	"saheli/server/internal/support"
 	"saheli/server/internal/tracking"
@@ -100,6 +101,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		Auth: authService,
 
 		Rides: rides, Trips: trips, Tracking: trackingService,
+		SharePage: &sharepage.Renderer{Clock: clock, Places: placeIndex, HelplinePhone: settings.HelplinePhone},
 
 		Wallet: &wallet.Service{
 			DB: db, Clock: clock, Log: log, Events: bus,

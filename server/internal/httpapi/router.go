@@ -20,6 +20,7 @@ import (
 	"saheli/server/internal/places"
 	"saheli/server/internal/review"
 	"saheli/server/internal/ride"
+	"saheli/server/internal/sharepage"
 	"saheli/server/internal/support"
 	"saheli/server/internal/tracking"
 	"saheli/server/internal/trip"
@@ -45,9 +46,10 @@ type Handlers struct {
 
 	Auth *auth.Service
 
-	Rides    *ride.Service
-	Trips    *trip.Service
-	Tracking *tracking.Service
+	Rides     *ride.Service
+	Trips     *trip.Service
+	SharePage *sharepage.Renderer
+	Tracking  *tracking.Service
 
 	Wallet *wallet.Service
 
@@ -97,5 +99,7 @@ func registerGeneratedRoutes(api gin.IRouter, handlers *Handlers) {
 // registerPlainRoutes registers the operations tagged plain, which validate their own input.
 func registerPlainRoutes(api gin.IRouter, handlers *Handlers) {
 	api.Match([]string{http.MethodGet, http.MethodPost}, "/wallet/callbacks/:provider", handlers.receiveWalletCallback)
+	api.GET("/share/:token", handlers.getSharePage)
+	api.GET("/share-assets/:name", getShareAsset)
 	api.GET("/ws", gin.WrapH(handlers.Socket))
 }

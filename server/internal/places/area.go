@@ -1,6 +1,9 @@
 package places
 
 import (
+	"cmp"
+	"slices"
+
 	"saheli/server/internal/apigen"
 	"saheli/server/internal/geo"
 )
@@ -11,4 +14,20 @@ func (i *Index) NewAreaView(exact geo.Point) apigen.Location {
 	point := geo.Coarsen(exact)
 	name := i.FindAreaName(point)
 	return apigen.Location{Lat: point.Lat, Lng: point.Lng, Address: name.English, AddressUr: name.OptionalUrdu()}
+}
+
+// ListAreas returns the neighbourhoods, sectors and small towns in the grid
+// cells that cover a circle, most populous first.
+func (i *Index) ListAreas(center geo.Point, radiusM float64) []Place {
+	spatial := i.current.Load().spatial
+	var areas []Place
+	for _, cell := range geo.CoveringCells(center, radiusM) {
+		for _, place := range spatial.placesByCell[cell] {
+			if place.isSettlement() {
+				areas = append(areas, *place)
+			}
+		}
+	}
+	slices.SortStableFunc(areas, func(a, b Place) int { return cmp.Compare(b.Population, a.Population) })
+	return areas
 }

@@ -30,6 +30,11 @@ func FindCaptainPosition(db *gorm.DB, trip model.Trip) (*apigen.CaptainPosition,
 	}, nil
 }
 
+// FindLastTripPosition returns the last stored ping of a trip, or nil.
+func FindLastTripPosition(db *gorm.DB, tripID uuid.UUID) (*apigen.CaptainPosition, error) {
+	return database.TakeOptional[apigen.CaptainPosition](db.Table("location_pings").Where("trip_id = ?", tripID).Order("recorded_at DESC"))
+}
+
 // ListTripPoints returns the stored pings of a trip, oldest first.
 func ListTripPoints(db *gorm.DB, tripID uuid.UUID) ([]apigen.Point, error) {
 	points := []apigen.Point{}
