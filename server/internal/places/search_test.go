@@ -62,7 +62,7 @@ func TestSearchMatchesPrefixes(t *testing.T) {
 func TestSearchToleratesOneTypo(t *testing.T) {
 	assertFirstNames(t, lahore, map[string]string{
 		"gulburg": "Gulberg", "librety": "Liberty Market", "emporum": "Emporium Mall", "samanabvad": "Samanabad",
-		"model twon": "Model Town", "harbsnsp": "Harbanspura",
+		"model tonw": "Model Town", "harbsnsp": "Harbanspura",
 	})
 }
 
