@@ -2057,12 +2057,14 @@ components:
       enum: [pending, flagged, approved, suspended]
     ReviewCaptain:
       type: object
-      required: [captain, status, submittedAt]
+      required: [captain, status, isFlagged, submittedAt]
       properties:
         captain: { $ref: '#/components/schemas/CaptainSummary' }
         status: { $ref: '#/components/schemas/CaptainStatus' }
         # Average of the last 14 days.
         recentRatingAvg: { type: number, format: double }
+        # She is approved, and recentRatingAvg is below 3.5.
+        isFlagged: { type: boolean }
         submittedAt: { type: string, format: date-time }
     CaptainCounts:
       type: object

@@ -66,6 +66,9 @@ func runServer(ctx context.Context) error {
 	if err := seedOnce(db.WithContext(ctx)); err != nil {
 		return fmt.Errorf("seed database: %w", err)
 	}
+	if err := seedPhotos(ctx, routes.app.Services.Uploads); err != nil {
+		return fmt.Errorf("seed photos: %w", err)
+	}
 
 	listener, err := net.Listen("tcp", settings.HTTPAddr)
 	if err != nil {

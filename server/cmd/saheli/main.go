@@ -8,12 +8,14 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"strings"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
+	"saheli/server/internal/account"
 	"saheli/server/internal/config"
 	"saheli/server/internal/database"
 	"saheli/server/internal/placeimport"
@@ -43,6 +45,9 @@ func runCommand(ctx context.Context, arguments []string) error {
 		return runServer(ctx)
 	case len(arguments) == 1 && arguments[0] == "migrate":
 		return runMigrations(ctx)
+	case len(arguments) >= 2 && arguments[0] == "grant-reviewer":
+		// The shell splits an unquoted number, such as 0300 1234567, into several arguments.
+		return grantReviewer(ctx, strings.Join(arguments[1:], " "))
 	case len(arguments) == 2 && arguments[0] == "import-places":
 		return importPlaces(ctx, os.Stdout, arguments[1], placeimport.Merge)
 	case len(arguments) == 2 && arguments[0] == "replace-places":
@@ -58,6 +63,16 @@ func runMigrations(ctx context.Context) error {
 		return err
 	}
 	return database.Migrate(ctx, settings.URL)
+}
+
+func grantReviewer(ctx context.Context, phone string) error {
+	return runWithDatabase(ctx, func(db *gorm.DB) error {
+		if err := account.GrantReviewer(db, phone); err != nil {
+			return err
+		}
+		fmt.Println("granted the reviewer role; she can switch to it in Profile after restarting the app")
+		return nil
+	})
 }
 
 // runWithDatabase runs a maintenance command, which needs only DATABASE_URL.

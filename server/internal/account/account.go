@@ -43,7 +43,7 @@ func (s *Service) FindOrCreateUser(tx *gorm.DB, phone string) (model.User, error
 	if err != nil {
 		return model.User{}, fmt.Errorf("create user: %w", err)
 	}
-	return database.TakeOr[model.User](tx.Where("phone = ? AND deleted_at IS NULL", phone), apperror.ErrNotFound)
+	return database.TakeOr[model.User](selectOpenAccount(tx, phone), apperror.ErrNotFound)
 }
 
 // LockUser locks and returns a user, deleted or not. The lock serializes every

@@ -1,6 +1,7 @@
 package account
 
 import (
+	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -10,6 +11,7 @@ import (
 	"saheli/server/internal/apperror"
 	"saheli/server/internal/database"
 	"saheli/server/internal/model"
+	"saheli/server/internal/textinput"
 )
 
 // LockOpenUser is LockUser for an account that must not be deleted. It returns NOT_FOUND.
@@ -30,15 +32,39 @@ func SaveUser(tx *gorm.DB, user model.User) error {
 	return tx.Select("name", "gender_declared", "roles", "active_role").Updates(&user).Error
 }
 
-// SetSuspension suspends a locked user with reason, or reinstates her if reason
-// is nil. Reinstatement also removes the markers of her phone and CNIC.
-func (s *Service) SetSuspension(tx *gorm.DB, user model.User, reason *string) error {
-	if err := tx.Model(&user).Update("suspension_reason", reason).Error; err != nil {
+// GrantReviewer gives the reviewer role to the open account of a typed phone.
+// It returns the errors of textinput.ParsePhone, or NOT_FOUND.
+func GrantReviewer(db *gorm.DB, typedPhone string) error {
+	phone, err := textinput.ParsePhone(typedPhone)
+	if err != nil {
 		return err
 	}
-	// The markers of an open account are written when it is deleted.
-	if reason != nil && user.DeletedAt == nil {
-		return nil
+	return db.Transaction(func(tx *gorm.DB) error {
+		notFound := apperror.ErrNotFound.WithMessage("phone has no account; sign in with it first")
+		user, err := database.TakeOr[model.User](selectOpenAccount(tx, phone).Clauses(database.ForUpdate), notFound)
+		if err != nil {
+			return err
+		}
+		AddRole(&user, apigen.RoleReviewer)
+		return SaveUser(tx, user)
+	})
+}
+
+// CloseUser marks a locked user as deleted, which frees her phone for a new account.
+func (s *Service) CloseUser(tx *gorm.DB, user model.User) error {
+	if err := tx.Model(&user).Update("deleted_at", s.Clock.Now()).Error; err != nil || !user.IsSuspended() {
+		return err
 	}
-	return s.setMarkers(tx, user, reason != nil)
+	return s.retainSuspension(tx, user)
+}
+
+// EraseUserData removes the name, phone, suspension reason and saved places of a closed account.
+func (s *Service) EraseUserData(tx *gorm.DB, userID uuid.UUID) error {
+	if err := tx.Where("user_id = ?", userID).Delete(&model.SavedPlace{}).Error; err != nil {
+		return fmt.Errorf("erase saved places: %w", err)
+	}
+	return tx.Exec(`
+		UPDATE users SET phone = '', name = '', gender_declared = NULL, erased_at = ?,
+			suspension_reason = CASE WHEN suspension_reason IS NOT NULL THEN '' END
+		WHERE id = ?`, s.Clock.Now(), userID).Error
 }

@@ -13,6 +13,7 @@ import (
 
 	"saheli/server/internal/account"
 	"saheli/server/internal/auth"
+	"saheli/server/internal/captain"
 	"saheli/server/internal/config"
 	"saheli/server/internal/httpapi"
 	"saheli/server/internal/membership"
@@ -27,6 +28,7 @@ import (
 	"saheli/server/internal/support"
 	"saheli/server/internal/tracking"
 	"saheli/server/internal/trip"
+	"saheli/server/internal/upload"
 	"saheli/server/internal/wallet"
 )
 
@@ -81,6 +83,9 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 
 	accounts := &account.Service{DB: db, Clock: clock, Events: bus, IdentifierKey: []byte(settings.IdentifierKey)}
 
+	uploads := &upload.Service{DB: db, Clock: clock, Directory: settings.UploadDir, Converter: upload.NewConverter()}
+	captains := &captain.Service{DB: db, Clock: clock, Events: bus, Notifier: notifier, MinimumAge: settings.MinimumCaptainAge}
+
 	authService := &auth.Service{
 		DB: db, Clock: clock, Log: log, Events: bus, Hub: hub, Accounts: accounts,
 		SMS: dependencies.SMS, HashLimiter: auth.NewHashLimiter(), TokenSecret: []byte(settings.TokenSecret),
@@ -95,8 +100,13 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 			RecordPing:  trackingService.RecordPing,
 		},
 
-		Accounts:   accounts,
-		Membership: &membership.Service{DB: db, Events: bus},
+		Accounts: accounts,
+		Membership: &membership.Service{
+			DB: db, Clock: clock, Log: log, Events: bus, Transactor: transactor,
+			Accounts: accounts, Captains: captains, Uploads: uploads,
+		},
+		Captains: captains,
+		Uploads:  uploads,
 
 		Auth: authService,
 

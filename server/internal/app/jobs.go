@@ -19,6 +19,8 @@ func (a *App) ListJobs() []jobs.Job {
 		{Name: "escalate SOS alerts", Interval: 2 * time.Second, Run: services.Support.EscalateAlerts},
 		{Name: "close revoked sockets", Interval: time.Minute, Run: services.Auth.CloseRevokedSockets},
 		{Name: "delete expired sessions", Interval: time.Hour, Run: services.Auth.DeleteExpired},
+		{Name: "erase closed accounts", Interval: time.Minute, Run: services.Membership.EraseClosedAccounts},
+		{Name: "delete unused uploads", Interval: time.Hour, Run: services.Uploads.DeleteUnusedUploads},
 		{Name: "load imported places", Interval: 10 * time.Second, Run: a.placeLoader.Refresh},
 	}
 }

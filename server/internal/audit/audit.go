@@ -32,6 +32,11 @@ func ListBySubject(db *gorm.DB, subjectID uuid.UUID) ([]apigen.AuditEntry, error
 	return listEntries(db.Where("entries.subject_id = ?", subjectID))
 }
 
+// EraseUserData removes the notes about a user, which can name her. The actions remain.
+func EraseUserData(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Model(&model.AuditEntry{}).Where("subject_id = ?", userID).Update("note", "").Error
+}
+
 func listEntries(query *gorm.DB) ([]apigen.AuditEntry, error) {
 	entries := []apigen.AuditEntry{}
 	err := query.Table("audit_entries AS entries").

@@ -6,17 +6,28 @@ import (
 	"net/http"
 
 	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
 	"saheli/server/internal/apigen"
 	"saheli/server/internal/apperror"
 	"saheli/server/internal/database"
 	"saheli/server/internal/model"
+	"saheli/server/internal/realtime"
 	"saheli/server/internal/upload"
 )
 
 // ErrNotApproved refuses an action that requires an approved application.
 var ErrNotApproved = apperror.New(http.StatusForbidden, "CAPTAIN_NOT_APPROVED", "captain application is not approved")
+
+// Service validates, stores and reviews captain applications.
+type Service struct {
+	DB         *gorm.DB
+	Clock      clockwork.Clock
+	Events     *realtime.Bus
+	Notifier   realtime.Notifier
+	MinimumAge int
+}
 
 // Record is a captain's profile with her current vehicle.
 type Record struct {
@@ -61,6 +72,17 @@ func AddRating(tx *gorm.DB, captainID uuid.UUID, stars int) error {
 	return tx.Exec(`
 		UPDATE captain_profiles SET rating_sum = rating_sum + ?, rating_count = rating_count + 1
 		WHERE user_id = ?`, stars, captainID).Error
+}
+
+// EraseUserData removes her CNIC, birth date, photo references and plates.
+func EraseUserData(tx *gorm.DB, userID uuid.UUID) error {
+	err := tx.Exec(`
+		UPDATE captain_profiles SET cnic = NULL, dob = NULL, photo_id = NULL, selfie_id = NULL, reject_reason = NULL
+		WHERE user_id = ?`, userID).Error
+	if err != nil {
+		return fmt.Errorf("erase captain profile: %w", err)
+	}
+	return tx.Exec("UPDATE vehicles SET plate = '' WHERE captain_id = ?", userID).Error
 }
 
 func getPhotoURL(photoID *uuid.UUID) *string {

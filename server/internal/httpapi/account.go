@@ -15,3 +15,7 @@ func (h *Handlers) UpdateMe(ctx context.Context, request apigen.UpdateMeRequestO
 	user, err := h.Membership.UpdateUser(ctx, getUser(ctx).ID, *request.Body)
 	return apigen.UpdateMe200JSONResponse(user), err
 }
+
+func (h *Handlers) DeleteMe(ctx context.Context, _ apigen.DeleteMeRequestObject) (apigen.DeleteMeResponseObject, error) {
+	return apigen.DeleteMe204Response{}, h.Membership.DeleteAccount(ctx, getUser(ctx).ID)
+}

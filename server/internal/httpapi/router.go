@@ -15,6 +15,7 @@ import (
 	"saheli/server/internal/apigen"
 	"saheli/server/internal/apperror"
 	"saheli/server/internal/auth"
+	"saheli/server/internal/captain"
 	"saheli/server/internal/config"
 	"saheli/server/internal/membership"
 	"saheli/server/internal/places"
@@ -24,6 +25,7 @@ import (
 	"saheli/server/internal/support"
 	"saheli/server/internal/tracking"
 	"saheli/server/internal/trip"
+	"saheli/server/internal/upload"
 	"saheli/server/internal/wallet"
 )
 
@@ -43,6 +45,8 @@ type Handlers struct {
 
 	Accounts   *account.Service
 	Membership *membership.Service
+	Captains   *captain.Service
+	Uploads    *upload.Service
 
 	Auth *auth.Service
 
@@ -68,6 +72,7 @@ func NewRouter(handlers *Handlers, extendRouter func(*gin.Engine)) (*gin.Engine,
 	engine := gin.New()
 	engine.ContextWithFallback = true
 	engine.RedirectTrailingSlash = false
+	engine.MaxMultipartMemory = maxMultipartMemoryBytes
 	if err := engine.SetTrustedProxies(handlers.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
@@ -102,4 +107,6 @@ func registerPlainRoutes(api gin.IRouter, handlers *Handlers) {
 	api.GET("/share/:token", handlers.getSharePage)
 	api.GET("/share-assets/:name", getShareAsset)
 	api.GET("/ws", gin.WrapH(handlers.Socket))
+	api.POST("/uploads", handlers.uploadPhoto)
+	api.GET("/uploads/:id", handlers.getPhoto)
 }

@@ -24,7 +24,7 @@ var errRegistrationIncomplete = apperror.New(http.StatusBadRequest, "REGISTRATIO
 // REQUEST_ALREADY_OPEN or TRIP_ALREADY_ACTIVE.
 func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, input apigen.UserInput) (apigen.User, error) {
 	var user model.User
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	err := s.Transactor.Run(ctx, func(tx *gorm.DB, events *realtime.Batch) (err error) {
 		if user, err = account.LockOpenUser(tx, userID); err != nil {
 			return err
 		}
@@ -32,7 +32,7 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, input apigen
 		case user.ActiveRole == nil:
 			err = registerUser(&user, input)
 		case input.ActiveRole != nil && !user.IsActingAs(*input.ActiveRole):
-			err = switchRole(tx, &user, *input.ActiveRole)
+			err = s.switchRole(tx, events, &user, *input.ActiveRole)
 		}
 		if err != nil {
 			return err
@@ -40,12 +40,12 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, input apigen
 		if input.Name != nil {
 			user.Name = strings.TrimSpace(*input.Name)
 		}
+		events.Add(userID, realtime.AccountUpdatedEvent)
 		return account.SaveUser(tx, user)
 	})
 	if err != nil {
 		return apigen.User{}, fmt.Errorf("update user %s: %w", userID, err)
 	}
-	s.Events.Publish(userID, realtime.AccountUpdatedEvent)
 	return account.NewUserView(user), nil
 }
 
@@ -62,7 +62,7 @@ func registerUser(user *model.User, input apigen.UserInput) error {
 	return nil
 }
 
-func switchRole(tx *gorm.DB, user *model.User, role apigen.Role) error {
+func (s *Service) switchRole(tx *gorm.DB, events *realtime.Batch, user *model.User, role apigen.Role) error {
 	if err := checkReviewerGrant(*user, role); err != nil {
 		return err
 	}
@@ -76,7 +76,7 @@ func switchRole(tx *gorm.DB, user *model.User, role apigen.Role) error {
 		}
 	}
 	user.ActiveRole = &role
-	return nil
+	return takeIdleUserOffline(tx, events, user.ID, s.Clock.Now())
 }
 
 func checkReviewerGrant(user model.User, role apigen.Role) error {
