@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { clearSession } from '../store/sessionStore';
 import { api } from './client';
 import { refreshState, updateState } from './state';
 import type { Schemas } from './types';
-
-export const MAX_NAME_LENGTH = 60;
 
 /** Completes registration, renames the user or switches her role. */
 export function useUpdateMeMutation() {
@@ -13,6 +12,17 @@ export function useUpdateMeMutation() {
     onSuccess: (user) => {
       updateState(() => ({ user }));
       void refreshState();
+    },
+  });
+}
+
+/** Deletes the account, then signs out on this phone and calls `onDeleted`. */
+export function useDeleteMeMutation(onDeleted: () => void) {
+  return useMutation({
+    mutationFn: () => api.delete('/me'),
+    onSuccess() {
+      clearSession();
+      onDeleted();
     },
   });
 }

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { setApiUrl } from '../api/client';
 import type { PlatformAdapters } from '../services/adapters';
+import { persistDraftCnic, restoreDraftCnic } from '../store/applicationDraftStore';
 import { hydrateStores } from '../store/createStore';
 import { persistSession, restoreSession } from '../store/sessionStore';
 import { useSettingsStore } from '../store/settingsStore';
@@ -23,11 +24,17 @@ export function useStartup({ network, secureStorage }: PlatformAdapters, apiUrl:
     focusManager.setEventListener(subscribeToForeground);
     void Promise.all([hydrateStores(), useSettingsStore.persist.rehydrate()])
       .then(() => restoreSession(secureStorage))
+      .then(() => restoreDraftCnic(secureStorage))
       .then(() => setIsStarted(true));
   }, [network, secureStorage, apiUrl]);
 
   useEffect(
     () => (isStarted ? persistSession(secureStorage) : undefined),
+    [isStarted, secureStorage],
+  );
+
+  useEffect(
+    () => (isStarted ? persistDraftCnic(secureStorage) : undefined),
     [isStarted, secureStorage],
   );
 

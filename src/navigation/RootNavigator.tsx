@@ -1,15 +1,23 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { ProfileStepScreen } from '../screens/onboarding/ProfileStepScreen';
+import { SelfieStepScreen } from '../screens/onboarding/SelfieStepScreen';
+import { SummaryStepScreen } from '../screens/onboarding/SummaryStepScreen';
+import { VehicleStepScreen } from '../screens/onboarding/VehicleStepScreen';
 import { FarePreviewScreen } from '../screens/passenger/FarePreviewScreen';
 import { MapPinScreen } from '../screens/passenger/MapPinScreen';
 import { PlaceSearchScreen } from '../screens/passenger/PlaceSearchScreen';
 import { SavedPlaceFormScreen } from '../screens/passenger/SavedPlaceFormScreen';
 import { SavedPlacesScreen } from '../screens/passenger/SavedPlacesScreen';
+import { EditNameScreen } from '../screens/account/EditNameScreen';
+import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { TripDetailScreen } from '../screens/history/TripDetailScreen';
 import { TripHistoryScreen } from '../screens/history/TripHistoryScreen';
 import { BonusFormScreen } from '../screens/reviewer/BonusFormScreen';
+import { ReviewCaptainScreen } from '../screens/reviewer/ReviewCaptainScreen';
 import { ReviewCaseScreen } from '../screens/reviewer/ReviewCaseScreen';
 import { HelpCenterScreen } from '../screens/support/HelpScreen';
 import { MyReportsScreen } from '../screens/support/MyReportsScreen';
@@ -73,12 +81,20 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
           <Stack.Screen name="TopupStatus" component={TopupStatusScreen} />
 
           {/* Account */}
+          <Stack.Screen name="EditName" component={EditNameScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="ApplicationProfile" component={ProfileStepScreen} />
+          <Stack.Screen name="ApplicationVehicle" component={VehicleStepScreen} />
+          <Stack.Screen name="ApplicationSelfie" component={SelfieStepScreen} />
+          <Stack.Screen name="ApplicationSummary" component={SummaryStepScreen} />
 
           {/* History */}
           <Stack.Screen name="TripHistory" component={TripHistoryScreen} />
           <Stack.Screen name="TripDetail" component={TripDetailScreen} />
 
           {/* Reviewer */}
+          <Stack.Screen name="ReviewCaptain" component={ReviewCaptainScreen} />
           <Stack.Screen name="BonusForm" component={BonusFormScreen} />
           <Stack.Screen name="ReviewCase" component={ReviewCaseScreen} />
         </Stack.Group>

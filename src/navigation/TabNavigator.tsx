@@ -2,9 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 
 import type { Role } from '../api/types';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
 import { MyRidesScreen } from '../screens/history/MyRidesScreen';
 import { BonusesScreen } from '../screens/reviewer/BonusesScreen';
+import { CaptainQueueScreen } from '../screens/reviewer/CaptainQueueScreen';
 import { ReportsScreen } from '../screens/reviewer/ReportsScreen';
 import { HelpScreen } from '../screens/support/HelpScreen';
 import { PerformanceScreen } from '../screens/wallet/PerformanceScreen';
@@ -12,6 +14,7 @@ import { WalletScreen } from '../screens/wallet/WalletScreen';
 import { useUser } from '../store/serverStateStore';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
+import { useOnboardingRedirect } from './useOnboardingRedirect';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -23,29 +26,27 @@ const TABS_BY_ROLE: Record<Role, TabScreens> = {
     Home: PassengerHomeScreen,
     MyRides: MyRidesScreen,
     Help: HelpScreen,
-    // Profile
+    Profile: ProfileScreen,
   },
   captain: {
     Wallet: WalletScreen,
     Performance: PerformanceScreen,
     Help: HelpScreen,
-    // Home, Wallet, Performance
-    // Profile
+    Profile: ProfileScreen,
   },
   reviewer: {
     Reports: ReportsScreen,
+    Captains: CaptainQueueScreen,
     Bonuses: BonusesScreen,
-    // Captains, Bonuses, Profile
+    Profile: ProfileScreen,
   },
 };
 
 export function TabNavigator() {
   const { activeRole = 'passenger' } = useUser();
   const tabs = Object.entries(TABS_BY_ROLE[activeRole]);
+  useOnboardingRedirect();
 
-  if (tabs.length === 0) {
-    return null;
-  }
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {tabs.map(([name, component]) => (

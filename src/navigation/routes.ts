@@ -25,6 +25,9 @@ export type PlacePickerParams = {
   startsBooking?: boolean;
 };
 
+/** The server's refusal of one field of the step, as translated text. */
+export type ApplicationStepParams = { refusal: { field: string; message: string } } | undefined;
+
 export type RootParamList = {
   /** The bottom of the stack. It shows the tabs, or the screen of the current flow. */
   Main: NavigatorScreenParams<TabParamList> | undefined;
@@ -50,6 +53,10 @@ export type RootParamList = {
 
   // Account
   Onboarding: undefined;
+  ApplicationProfile: ApplicationStepParams;
+  ApplicationVehicle: ApplicationStepParams;
+  ApplicationSelfie: undefined;
+  ApplicationSummary: undefined;
   EditName: undefined;
   Privacy: undefined;
 

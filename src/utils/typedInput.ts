@@ -9,7 +9,7 @@ const DIRECTION_MARKS = /[\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g
 const SPACES_AND_DASHES = /[\s\u00AD\u2010-\u2015\u2212\uFE58\uFE63\uFF0D-]/g;
 
 /** Converts Urdu (U+06F0–9) and Arabic-Indic (U+0660–9) digits to ASCII. */
-function convertDigits(text: string) {
+export function convertDigits(text: string) {
   return text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
@@ -18,7 +18,7 @@ export function normalizeDigits(text: string) {
   return convertDigits(text).replace(DIRECTION_MARKS, '').replace(SPACES_AND_DASHES, '');
 }
 
-function refuse(context: z.RefinementCtx, message: TranslationKey) {
+export function refuse(context: z.RefinementCtx, message: TranslationKey) {
   context.addIssue({ code: 'custom', message });
   return z.NEVER;
 }
@@ -83,3 +83,5 @@ export function createTextSchema(
 ) {
   return createOptionalTextSchema(maxCodePoints).min(1, blankMessage);
 }
+
+export const nameSchema = createTextSchema(60, 'auth.role.nameRequired');

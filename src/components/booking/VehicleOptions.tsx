@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { spacing } from '../../themes';
 import { formatMoney } from '../../utils/format';
+import { VEHICLE_TYPES } from '../../utils/vehicleTypes';
 import { Card } from '../Card';
 import { Money } from '../Money';
 import { Text } from '../Text';
 import { VehicleArtwork } from '../VehicleArtwork';
-
-const VEHICLE_TYPES = ['car', 'rickshaw'] as const;
 
 type VehicleOptionsProps = {
   fares: Schemas['Fares'];

@@ -18,6 +18,8 @@ type SuspensionControlProps = {
   suspensionReason: string | undefined;
   /** The case whose audit trail records the action. */
   reportId?: string;
+  /** Refetches data that is not under `queryKeys.review`. */
+  onChanged?: () => unknown;
 };
 
 /** Shows a suspension with its reason, and suspends or reinstates the account. */
@@ -26,6 +28,7 @@ export function SuspensionControl({
   name,
   suspensionReason,
   reportId,
+  onChanged,
 }: SuspensionControlProps) {
   const { t } = useTranslation();
   const availableAction = suspensionReason === undefined ? 'suspend' : 'reinstate';
@@ -37,6 +40,7 @@ export function SuspensionControl({
 
   async function submitAction(reason: string) {
     await mutation.mutateAsync({ reason, reportId });
+    await onChanged?.();
     showToast(t(`review.${action}.done`, { name }));
   }
 

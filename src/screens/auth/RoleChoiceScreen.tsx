@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { setServerError } from '../../api/errorMessage';
-import { MAX_NAME_LENGTH, useUpdateMeMutation } from '../../api/me';
+import { useUpdateMeMutation } from '../../api/me';
 import { RoleOptions } from '../../components/auth/RoleOptions';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -16,14 +16,15 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSignOut } from '../../hooks/useSignOut';
+import { setOnboardingRequested } from '../../navigation/useOnboardingRedirect';
 import { useUser } from '../../store/serverStateStore';
 import { spacing } from '../../themes';
 import type { TranslationKey } from '../../translations';
-import { createTextSchema } from '../../utils/typedInput';
+import { nameSchema } from '../../utils/typedInput';
 
 const formSchema = z.object({
   activeRole: z.enum(['passenger', 'captain']),
-  name: createTextSchema(MAX_NAME_LENGTH, 'auth.role.nameRequired'),
+  name: nameSchema,
   isDeclared: z.boolean().refine(Boolean, 'auth.role.declarationRequired' satisfies TranslationKey),
 });
 
@@ -38,12 +39,13 @@ export function RoleChoiceScreen() {
   });
   const serverError = form.formState.errors.root?.server?.message;
 
-  const submit = form.handleSubmit(({ activeRole, name }) =>
+  const submit = form.handleSubmit(({ activeRole, name }) => {
+    setOnboardingRequested(activeRole === 'captain');
     updateMe.mutate(
       { activeRole, name, genderDeclared: 'female' },
       { onError: (error) => setServerError(form, error) },
-    ),
-  );
+    );
+  });
 
   return (
     <Screen

@@ -4,6 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
 import { refreshState } from '../../api/state';
+import { DeleteAccountButton } from '../../components/account/DeleteAccountButton';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { LanguageButton } from '../../components/LanguageButton';
@@ -68,6 +69,7 @@ export function SuspendedScreen() {
           onPress={signOut}
         />
       </ListCard>
+      <DeleteAccountButton />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { places } from './places';
 import { rating } from './rating';
 import { reports } from './reports';
 import { review } from './review';
+import { reviewCaptains } from './reviewCaptains';
 import { rides } from './rides';
 import { shell } from './shell';
 import { sos } from './sos';
@@ -39,6 +40,7 @@ export const en = {
   rating,
   reports,
   review,
+  reviewCaptains,
   rides,
   shell,
   sos,

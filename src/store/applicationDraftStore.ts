@@ -1,0 +1,109 @@
+import { z } from 'zod';
+
+import type { Schemas } from '../api/types';
+import type { SecureStorageAdapter, Unsubscribe } from '../services/adapters';
+import { VEHICLE_TYPES } from '../utils/vehicleTypes';
+import { createPersistedStore, createUserStore } from './createStore';
+
+const CNIC_KEY = 'applicationCnic';
+
+/** `uri` is a file on the phone. `upload` is set once the server has the photo. */
+const photoSchema = z.object({
+  uri: z.string().optional(),
+  upload: z.object({ id: z.string(), url: z.string() }).optional(),
+});
+
+const draftSchema = z.object({
+  isStarted: z.boolean(),
+  /** The text as she typed it, without the CNIC. */
+  fields: z.object({
+    name: z.string(),
+    dob: z.string(),
+    type: z.enum(VEHICLE_TYPES),
+    make: z.string(),
+    model: z.string(),
+    colour: z.string(),
+    plate: z.string(),
+    year: z.string(),
+  }),
+  photo: photoSchema.optional(),
+  selfie: photoSchema.optional(),
+  /** Set while the camera or the photo library is open, when Android may kill the app. */
+  pickingKind: z.enum(['photo', 'selfie']).optional(),
+});
+
+type Draft = z.infer<typeof draftSchema>;
+export type DraftFields = Draft['fields'] & { cnic: string };
+
+export const useApplicationDraftStore = createPersistedStore({
+  name: 'applicationDraft',
+  version: 1,
+  schema: draftSchema,
+  initialState: {
+    isStarted: false,
+    fields: {
+      name: '',
+      dob: '',
+      type: 'car',
+      make: '',
+      model: '',
+      colour: '',
+      plate: '',
+      year: '',
+    },
+  },
+});
+
+/** Apart from the draft, because the CNIC goes to secure storage and never to AsyncStorage. */
+const useCnicStore = createUserStore({ cnic: '' });
+
+export function getDraftFields(): DraftFields {
+  return { ...useApplicationDraftStore.getState().fields, ...useCnicStore.getState() };
+}
+
+export function useDraftFields(): DraftFields {
+  return { ...useApplicationDraftStore((draft) => draft.fields), ...useCnicStore() };
+}
+
+export function saveDraftFields(changes: Partial<DraftFields>) {
+  const { cnic, ...fields } = { ...getDraftFields(), ...changes };
+  useApplicationDraftStore.setState({ fields });
+  useCnicStore.setState({ cnic });
+}
+
+/** Starts a draft with these values, unless one is already in progress. */
+export function startDraft(
+  fields: Partial<DraftFields>,
+  photos: Pick<Draft, Schemas['UploadKind']> = {},
+) {
+  if (!useApplicationDraftStore.getState().isStarted) {
+    useApplicationDraftStore.setState({ isStarted: true, ...photos });
+    saveDraftFields(fields);
+  }
+}
+
+export function clearDraft() {
+  useApplicationDraftStore.setState(useApplicationDraftStore.getInitialState(), true);
+  useCnicStore.setState({ cnic: '' });
+}
+
+/** Loads the CNIC of a stored draft. Secure storage can outlive the draft, as after a reinstall. */
+export async function restoreDraftCnic(secureStorage: SecureStorageAdapter) {
+  const cnic = await secureStorage.getItem(CNIC_KEY).catch(() => null);
+  if (cnic && useApplicationDraftStore.getState().isStarted) {
+    useCnicStore.setState({ cnic });
+  } else if (cnic) {
+    await secureStorage.removeItem(CNIC_KEY).catch(console.warn);
+  }
+}
+
+export function persistDraftCnic(secureStorage: SecureStorageAdapter): Unsubscribe {
+  return useCnicStore.subscribe(({ cnic }, previous) => {
+    if (cnic !== previous.cnic) {
+      const write = cnic
+        ? secureStorage.setItem(CNIC_KEY, cnic)
+        : secureStorage.removeItem(CNIC_KEY);
+      write.catch(console.warn);
+    }
+  });
+}

@@ -1,0 +1,1 @@
+export const VEHICLE_TYPES = ['car', 'rickshaw'] as const;
