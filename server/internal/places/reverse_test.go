@@ -56,9 +56,9 @@ func TestFindAreaNameNeverReturnsALandmark(t *testing.T) {
 }
 
 func TestFindAreaNameTellsAdjoiningCitiesApartByTheNearestArea(t *testing.T) {
-	northOfTarnol := geo.Point{Lat: 33.668, Lng: 72.910}
+	westOfB17 := geo.Point{Lat: 33.685, Lng: 72.803}
 
-	assert.Equal(t, "Islamabad", NewIndex().FindAreaName(northOfTarnol).English)
+	assert.Equal(t, "Islamabad", NewIndex().FindAreaName(westOfB17).English)
 }
 
 func TestFindAreaNameIsEmptyFarFromAnyTown(t *testing.T) {
