@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
@@ -34,6 +34,8 @@ type RenderAppOptions = SessionOptions & { tab?: keyof TabParamList; route?: Rou
 
 httpClient.defaults.adapter = handleFakeRequest;
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
+// The default scheduler is a timer, which would fire outside `act` or never under fake timers.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 queryClient.setDefaultOptions({
   queries: { ...queryClient.getDefaultOptions().queries, retry: false, gcTime: Infinity },
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },

@@ -5,13 +5,20 @@ import { spacing, type Tone } from '../themes';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-type OutcomeProps = { icon: LucideIcon; tone: Tone; title: string; message: string };
+type OutcomeProps = {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  message: string;
+  /** Leaves room for a form on the same screen. */
+  compact?: boolean;
+};
 
 /** The centered heading of a screen that reports a result. */
-export function Outcome({ icon, tone, title, message }: OutcomeProps) {
+export function Outcome({ icon, tone, title, message, compact }: OutcomeProps) {
   return (
-    <View style={styles.outcome}>
-      <IconTile icon={icon} tone={tone} size={72} round />
+    <View style={[styles.outcome, compact && styles.compact]}>
+      <IconTile icon={icon} tone={tone} size={compact ? 60 : 72} round />
       <Text role="heading" aria-live="polite" variant="screenTitle" centered>
         {title}
       </Text>
@@ -24,4 +31,5 @@ export function Outcome({ icon, tone, title, message }: OutcomeProps) {
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+  compact: { gap: spacing.xs, marginBottom: 0 },
 });

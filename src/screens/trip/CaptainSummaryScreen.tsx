@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Money } from '../../components/Money';
 import { Screen } from '../../components/Screen';
 import { SosButton } from '../../components/sos/SosButton';
-import { describeTrip, OutcomeAmount, OutcomeHeader } from '../../components/trip/OutcomeHeader';
+import { CompletedTripHeader } from '../../components/trip/CompletedTripHeader';
 import { StageSyncBanner } from '../../components/trip/StageSyncBanner';
 import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -34,9 +33,10 @@ export function CaptainSummaryScreen({ trip }: { trip: Trip }) {
       trailing={<SosButton tripId={trip.id} endedAt={trip.endedAt} />}
       footer={<Button label={t('common.done')} onPress={() => dismissTripOutcome(trip)} />}
     >
-      <OutcomeHeader icon={Check} tone="action" title={title} subtitle={describeTrip(trip)} />
-      <OutcomeAmount
-        label={t(isUnpaid ? 'trip.summary.unpaid' : 'trip.summary.earned')}
+      <CompletedTripHeader
+        trip={trip}
+        title={title}
+        amountLabel={t(isUnpaid ? 'trip.summary.unpaid' : 'trip.summary.earned')}
         amount={isUnpaid ? trip.fare : trip.fare - trip.commission}
       />
       <ListCard>

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Check from 'lucide-react-native/icons/check';
 import type { ComponentProps } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,7 @@ import { QueryPlaceholder } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SosButton } from '../../components/sos/SosButton';
 import { showToast } from '../../components/Toast';
-import { describeTrip, OutcomeAmount, OutcomeHeader } from '../../components/trip/OutcomeHeader';
+import { CompletedTripHeader } from '../../components/trip/CompletedTripHeader';
 import { RatingFields, ratingSchema } from '../../components/trip/RatingFields';
 import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
@@ -93,9 +92,10 @@ function RatingForm({ trip, heading, onRated, ...screenProps }: RatingFormProps)
 
   return (
     <Screen gradient banner={<OfflineBanner fullWidth />} footer={footer} {...screenProps}>
-      <OutcomeHeader icon={Check} tone="action" title={heading} subtitle={describeTrip(trip)} />
-      <OutcomeAmount
-        label={t(trip.cashCollected === false ? 'rating.unpaid' : 'rating.paid', { name })}
+      <CompletedTripHeader
+        trip={trip}
+        title={heading}
+        amountLabel={t(trip.cashCollected === false ? 'rating.unpaid' : 'rating.paid', { name })}
         amount={trip.fare}
       />
       <RatingFields control={form.control} captainName={name} />

@@ -9,11 +9,11 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
+import { Outcome } from '../../components/Outcome';
 import { TripRouteSummary } from '../../components/rides/TripRouteSummary';
 import { Screen } from '../../components/Screen';
 import { SosButton } from '../../components/sos/SosButton';
 import { isSafetyReason } from '../../components/trip/cancelReasons';
-import { OutcomeHeader } from '../../components/trip/OutcomeHeader';
 import { StageSyncBanner } from '../../components/trip/StageSyncBanner';
 import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
 import { dismissTripOutcome } from '../../store/followedTripStore';
@@ -57,12 +57,7 @@ export function TripCancelledScreen({ trip, role }: { trip: Trip; role: TripRole
       trailing={<SosButton tripId={trip.id} endedAt={trip.endedAt} />}
       footer={footer}
     >
-      <OutcomeHeader
-        icon={X}
-        tone="failed"
-        title={title}
-        subtitle={t('trip.cancelled.nothingOwed')}
-      />
+      <Outcome icon={X} tone="failed" title={title} message={t('trip.cancelled.nothingOwed')} />
       <Card>
         <TripRouteSummary trip={trip} />
       </Card>
