@@ -38,6 +38,7 @@ function createLabelLayer(kind: FeatureKind, color: string): LayerSpecification 
       'text-field': ['get', 'name'],
       'text-font': [LABEL_FONT],
       'text-size': 11,
+      'text-padding': 18,
       'text-letter-spacing': 0.04,
     },
     paint: { 'text-color': color, 'text-halo-color': '#F7F5F0', 'text-halo-width': 1.2 },

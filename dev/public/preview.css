@@ -49,6 +49,11 @@ body > div[style*='safe-area-inset'] {
   rotate: 0.01deg;
 }
 
+/* Expo's reload indicator would cover the first tab. */
+.__expo_fast_refresh {
+  display: none !important;
+}
+
 /* The status bar. */
 body::after {
   content: '9:41';

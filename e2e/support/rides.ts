@@ -6,7 +6,7 @@ import type { ApiClient, Schemas } from './apiClient';
 /** The preview's default position. */
 export const PICKUP = { ...getSectorCenter('F', 8), address: 'F-8 Markaz' };
 /** 10 km and 20 minutes from PICKUP by the route model, so a car is estimated at Rs 460. */
-export const DROPOFF = { lat: 33.655309, lng: 72.996693, address: 'NUST, H-12' };
+export const DROPOFF = { lat: 33.655405, lng: 72.996768, address: 'NUST, H-12' };
 /** About 1 km from PICKUP. */
 export const CAPTAIN_POSITION = { lat: 33.7185, lng: 73.0472 };
 

@@ -3,8 +3,8 @@ import { createArc, getArcPoint, getDistanceM, interpolateHeading } from './geo'
 const WEST = { lat: 33.7, lng: 73 };
 const EAST = { lat: 33.7, lng: 73.1 };
 
-it('measures one degree of latitude as 111.2 km', () => {
-  expect(getDistanceM({ lat: 30, lng: 70 }, { lat: 31, lng: 70 })).toBeCloseTo(111_195, 0);
+it('measures one degree of latitude as 111.3 km', () => {
+  expect(getDistanceM({ lat: 30, lng: 70 }, { lat: 31, lng: 70 })).toBeCloseTo(111_319, 0);
 });
 
 it.each([

@@ -1,6 +1,7 @@
 import type { Coordinates } from '../services/mapAdapter';
 
-const EARTH_RADIUS_M = 6_371_000;
+/** The equatorial radius, which the server also uses. */
+const EARTH_RADIUS_M = 6_378_137;
 const ARC_SEGMENT_COUNT = 32;
 /** The offset of an arc's control point from its chord, as a fraction of the chord's length. */
 const ARC_CURVATURE = 0.28;

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 
+import { useConfig } from '../../api/config';
 import { useBookingDraftStore } from '../../store/bookingDraftStore';
 import { formatDistance } from '../../utils/format';
 import { getDistanceM } from '../../utils/geo';
@@ -9,9 +10,10 @@ import { Text } from '../Text';
 
 type PlaceRowProps = { place: NamedPoint; icon: LucideIcon; onPress: () => void };
 
-/** A place with its distance from the pickup, if there is one. */
+/** A place with the length of the route from the pickup, if there is one. */
 export function PlaceRow({ place, icon, onPress }: PlaceRowProps) {
   const pickup = useBookingDraftStore((draft) => draft.pickup);
+  const detourFactor = useConfig()?.detourFactor ?? 1;
 
   return (
     <ListRow
@@ -22,7 +24,7 @@ export function PlaceRow({ place, icon, onPress }: PlaceRowProps) {
       trailing={
         pickup && (
           <Text variant="secondary" color="textSecondary">
-            {formatDistance(getDistanceM(pickup, place))}
+            {formatDistance(getDistanceM(pickup, place) * detourFactor)}
           </Text>
         )
       }

@@ -35,7 +35,7 @@ it('shows a result with its area and its distance from the pickup', async () => 
   await searchPlaces('nust');
 
   expect(await screen.findByRole('button', { name: /NUST/ })).toHaveTextContent(
-    /H-12, Islamabad.*8\.8 km/,
+    /H-12, Islamabad.*11\.9 km/,
   );
 });
 

@@ -17,7 +17,7 @@ export const places = {
     clear: 'Clear search',
     chooseOnMap: 'Choose on the map',
     chooseOnMapHint: 'Move a pin to the exact spot',
-    from: 'From {{address}}',
+    from: 'Pickup: {{address}}',
     noResultsTitle: 'We could not find that place',
     noResultsMessage: 'Try a nearby area or landmark, or choose the spot on the map.',
   },
