@@ -32,3 +32,7 @@ func (c *adjustableClock) Until(instant time.Time) time.Duration {
 func (c *adjustableClock) advance(duration time.Duration) {
 	c.offset.Add(int64(duration))
 }
+
+func (c *adjustableClock) setOffset(offset time.Duration) {
+	c.offset.Store(int64(offset))
+}

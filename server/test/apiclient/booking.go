@@ -21,3 +21,13 @@ func BookRide(ctx context.Context, client Client, input apigen.RideRequestInput)
 	}
 	return Call[apigen.RideRequest](ctx, client, "POST", "/requests", input)
 }
+
+// MatchRequest has captain offer the passenger's fare, and passenger accept it.
+func MatchRequest(ctx context.Context, passenger, captain Client, request apigen.RideRequest) (apigen.Trip, error) {
+	offerPath := "/requests/" + request.ID.String() + "/offers"
+	offer, err := Call[apigen.Offer](ctx, captain, "POST", offerPath, apigen.OfferInput{Price: request.OfferedFare})
+	if err != nil {
+		return apigen.Trip{}, err
+	}
+	return Call[apigen.Trip](ctx, passenger, "POST", "/offers/"+offer.ID.String()+"/accept", nil)
+}
