@@ -7,15 +7,19 @@ import (
 	"log/slog"
 	"maps"
 	"net"
+	"net/http/httptest"
 	"os"
 	"os/signal"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/sync/errgroup"
 
+	"saheli/server/dev/simulator"
 	"saheli/server/internal/app"
 	"saheli/server/internal/config"
 	"saheli/server/internal/database"
+	"saheli/server/test/apiclient"
 	"saheli/server/test/fixture"
 )
 
@@ -63,7 +67,11 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	if err := seedOnce(db.WithContext(ctx)); err != nil {
+	// The seed and the simulator use a private port, so that HTTP_ADDR opens only after seeding.
+	internalServer := httptest.NewServer(routes.app.Handler)
+	defer internalServer.Close()
+	signIn := newSignInFunc(routes.app, internalServer)
+	if err := seedOnce(ctx, routes.app, historySeeder{clock: clock, signIn: signIn}); err != nil {
 		return fmt.Errorf("seed database: %w", err)
 	}
 	if err := seedPhotos(ctx, routes.app.Services.Uploads); err != nil {
@@ -75,7 +83,19 @@ func runServer(ctx context.Context) error {
 		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
 	}
 	slog.Info("server is ready", "url", "http://"+listener.Addr().String())
-	return routes.app.Serve(ctx, listener)
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return routes.app.Serve(ctx, listener) })
+	if os.Getenv("DEV_SIMULATOR") != "off" {
+		group.Go(func() error { return simulator.Run(ctx, db, signIn) })
+	}
+	return group.Wait()
+}
+
+func newSignInFunc(instance *app.App, server *httptest.Server) simulator.SignInFunc {
+	return func(ctx context.Context, phone string) (apiclient.Client, error) {
+		session, err := instance.Services.Auth.StartSession(ctx, phone)
+		return apiclient.Client{HTTP: server.Client(), BaseURL: server.URL, Token: session.Token}, err
+	}
 }
 
 func loadSettings() (config.Config, error) {

@@ -1,9 +1,13 @@
 package main
 
 import (
+	"context"
+
 	"gorm.io/gorm"
 
+	"saheli/server/dev/simulator"
 	"saheli/server/internal/apigen"
+	"saheli/server/internal/app"
 	"saheli/server/internal/model"
 	"saheli/server/test/fixture"
 )
@@ -38,24 +42,30 @@ func newCar(manufacturer, modelName, colour, plate string) model.Vehicle {
 	return model.Vehicle{Type: apigen.VehicleTypeCar, Make: manufacturer, Model: modelName, Colour: colour, Plate: plate, Year: 2020}
 }
 
-// seedOnce creates the test logins in a database that has no users.
-func seedOnce(db *gorm.DB) error {
-	return db.Transaction(func(tx *gorm.DB) error {
-		var userCount int64
-		if err := tx.Model(&model.User{}).Count(&userCount).Error; err != nil || userCount > 0 {
+// seedOnce creates the test logins and their history in a database that has no users.
+func seedOnce(ctx context.Context, instance *app.App, history historySeeder) error {
+	db := instance.Services.DB.WithContext(ctx)
+	var userCount int64
+	if err := db.Model(&model.User{}).Count(&userCount).Error; err != nil || userCount > 0 {
+		return err
+	}
+	if err := db.Transaction(createAccounts); err != nil {
+		return err
+	}
+	return history.seed(ctx)
+}
+
+func createAccounts(tx *gorm.DB) error {
+	if _, err := fixture.CreateUser(tx, passengerPhone, "Ayesha Khan", apigen.RolePassenger); err != nil {
+		return err
+	}
+	if _, err := fixture.CreateUser(tx, reviewerPhone, "Nadia Farooq", apigen.RoleReviewer); err != nil {
+		return err
+	}
+	for _, captain := range seededCaptains {
+		if _, err := fixture.CreateCaptain(tx, captain); err != nil {
 			return err
 		}
-		if _, err := fixture.CreateUser(tx, passengerPhone, "Ayesha Khan", apigen.RolePassenger); err != nil {
-			return err
-		}
-		if _, err := fixture.CreateUser(tx, reviewerPhone, "Nadia Farooq", apigen.RoleReviewer); err != nil {
-			return err
-		}
-		for _, captain := range seededCaptains {
-			if _, err := fixture.CreateCaptain(tx, captain); err != nil {
-				return err
-			}
-		}
-		return nil
-	})
+	}
+	return simulator.CreateAccounts(tx)
 }
