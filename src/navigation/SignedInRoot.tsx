@@ -7,6 +7,7 @@ import { Logo } from '../components/Logo';
 import { QueryPlaceholder } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { SosSheet } from '../components/sos/SosSheet';
+import { useCaptainTracking } from '../hooks/useCaptainTracking';
 import { useSignOut } from '../hooks/useSignOut';
 import { useIsSocketConnected } from '../realtime/socket';
 import { useRealtime } from '../realtime/useRealtime';
@@ -29,6 +30,7 @@ function SignedInNavigator() {
   const { notifications } = usePlatform();
   const [isReady, setIsReady] = useState(false);
 
+  useCaptainTracking();
   useEffect(repeatRatingPrompt, []);
   useEffect(
     () => (isReady ? notifications.subscribeToTaps(openNotification) : undefined),

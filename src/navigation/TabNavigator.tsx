@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { Role } from '../api/types';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { CaptainHomeScreen } from '../screens/captain/CaptainHomeScreen';
 import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
 import { MyRidesScreen } from '../screens/history/MyRidesScreen';
 import { BonusesScreen } from '../screens/reviewer/BonusesScreen';
@@ -29,6 +30,7 @@ const TABS_BY_ROLE: Record<Role, TabScreens> = {
     Profile: ProfileScreen,
   },
   captain: {
+    Home: CaptainHomeScreen,
     Wallet: WalletScreen,
     Performance: PerformanceScreen,
     Help: HelpScreen,

@@ -2,14 +2,12 @@ import { storeMessage } from '../api/messages';
 import { invalidateQueries, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { refreshState, updateState } from '../api/state';
-import type { Schemas } from '../api/types';
+import type { RequestCard, Schemas } from '../api/types';
 import { storeCaptainPosition } from '../store/captainPositionStore';
 import { getServerState } from '../store/serverStateStore';
 import { isLaterStatus, isTripEnded } from '../utils/tripStatus';
 import { flushOutbox } from './outbox';
 import type { ServerEvents, ServerEventType, ServerFrame } from './serverEvents';
-
-type RequestCard = Schemas['RequestCard'];
 
 function upsertById<Item extends { id: string }>(items: Item[], item: Item): Item[] {
   return items.some(({ id }) => id === item.id)

@@ -7,13 +7,12 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { usePlatform } from '../../services/PlatformContext';
 import { spacing } from '../../themes';
 import { formatMoney } from '../../utils/format';
-import { amountSchema } from '../../utils/typedInput';
+import { AmountSheet } from '../AmountSheet';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Money } from '../Money';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { InputSheet } from './InputSheet';
 
 const FARE_STEP = 20;
 
@@ -29,8 +28,7 @@ export function FareStepper({ value, minimum, maximum, onChange }: FareStepperPr
   const { t } = useTranslation();
   const { device } = usePlatform();
   const [isTyping, setIsTyping] = useState(false);
-  const range = { minimum: formatMoney(minimum), maximum: formatMoney(maximum) };
-  const limitText = t('booking.fare.limit', { amount: range.maximum });
+  const limitText = t('booking.fare.limit', { amount: formatMoney(maximum) });
 
   function stepFare(step: number) {
     const fare = Math.min(Math.max(value + step, minimum), maximum);
@@ -67,21 +65,12 @@ export function FareStepper({ value, minimum, maximum, onChange }: FareStepperPr
         onPress={() => stepFare(FARE_STEP)}
       />
       {isTyping && (
-        <InputSheet
+        <AmountSheet
           title={t('booking.fare.yourOffer')}
           subtitle={limitText}
-          initialText={String(value)}
-          schema={amountSchema.refine(
-            (fare) => fare >= minimum && fare <= maximum,
-            t('booking.fare.range', range),
-          )}
-          field={{
-            label: t('booking.fare.amountLabel'),
-            prefix: 'Rs',
-            figures: true,
-            inputMode: 'numeric',
-            selectTextOnFocus: true,
-          }}
+          initialAmount={value}
+          minimum={minimum}
+          maximum={maximum}
           onSubmit={onChange}
           onClose={() => setIsTyping(false)}
         />

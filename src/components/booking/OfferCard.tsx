@@ -15,7 +15,7 @@ import { Row } from '../Row';
 import { AverageRating } from '../Stars';
 import { Text } from '../Text';
 import { showErrorToast } from '../Toast';
-import { OfferTimer } from './OfferTimer';
+import { OfferTimer } from '../OfferTimer';
 
 type OfferCardProps = {
   offer: Offer;

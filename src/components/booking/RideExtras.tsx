@@ -11,7 +11,7 @@ import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { InputSheet } from './InputSheet';
+import { InputSheet } from '../InputSheet';
 
 const MAXIMUM_NOTE_LENGTH = 120;
 

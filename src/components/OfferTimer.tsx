@@ -8,9 +8,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { Offer } from '../../api/types';
-import { useCountdown } from '../../hooks/useCountdown';
-import { colors, radius } from '../../themes';
+import type { Offer } from '../api/types';
+import { useCountdown } from '../hooks/useCountdown';
+import { colors, radius } from '../themes';
 
 const EXPIRING_THRESHOLD_S = 10;
 const TICK_ANIMATION = { duration: 1000, easing: Easing.linear };

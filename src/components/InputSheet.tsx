@@ -3,14 +3,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../Button';
-import { FormTextField } from '../FormTextField';
-import { ModalSheet } from '../ModalSheet';
-import type { TextFieldProps } from '../TextField';
+import { Button } from './Button';
+import { FormTextField } from './FormTextField';
+import { ModalSheet } from './ModalSheet';
+import type { TextFieldProps } from './TextField';
 
 type InputSheetProps<Value> = {
   title: string;
   subtitle: string;
+  submitLabel?: string;
   initialText: string;
   schema: z.ZodType<Value, string>;
   field: Omit<TextFieldProps, 'value'>;
@@ -20,7 +21,7 @@ type InputSheetProps<Value> = {
 
 /** Edits one value. Mount it to open it; it closes itself after a valid submission. */
 export function InputSheet<Value>(props: InputSheetProps<Value>) {
-  const { title, subtitle, initialText, schema, field, onSubmit, onClose } = props;
+  const { title, subtitle, submitLabel, initialText, schema, field, onSubmit, onClose } = props;
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     defaultValues: { text: initialText },
@@ -39,7 +40,7 @@ export function InputSheet<Value>(props: InputSheetProps<Value>) {
       onClose={onClose}
       title={title}
       subtitle={subtitle}
-      footer={<Button label={t('common.done')} onPress={submit} />}
+      footer={<Button label={submitLabel ?? t('common.done')} onPress={submit} />}
     >
       <FormTextField
         {...field}

@@ -1,0 +1,44 @@
+import { api } from '../api/client';
+import type { LocationFix, LocationListener } from '../services/adapters';
+import { getServerNow } from '../store/serverClock';
+import { getServerState } from '../store/serverStateStore';
+import { useTrackingStore } from '../store/trackingStore';
+import { sendSocketPing } from './socket';
+
+const MAX_ACCURACY_M = 100;
+const FIX_LIFETIME_MS = 30_000;
+/** Fixes come about every 5 s. The margins select every fix on a trip, and every third otherwise. */
+const MIN_TRIP_PING_GAP_MS = 4000;
+const MIN_ONLINE_PING_GAP_MS = 13_000;
+
+function sendPing({ lat, lng, heading, timestamp }: LocationFix) {
+  // Some phones stamp a fix with satellite time, which a wrong phone clock makes look hours old.
+  const apparentAgeMs = Math.round(Date.now() - timestamp);
+  const ageMs = apparentAgeMs >= 0 && apparentAgeMs <= FIX_LIFETIME_MS ? apparentAgeMs : 0;
+  const body = { lat, lng, heading: heading ?? 0, ageMs };
+  if (!sendSocketPing(body)) {
+    // The next fix replaces a lost ping, and her screen says so when none arrives.
+    api.post('/captain/pings', { body }).catch(() => {});
+  }
+}
+
+/** Returns a listener that stores each usable fix, and sends it when a ping is due. */
+export function createPingSender(): LocationListener {
+  let lastSentTimestamp = -Infinity;
+
+  return (reportedFix) => {
+    if (reportedFix.accuracyM !== null && reportedFix.accuracyM > MAX_ACCURACY_M) {
+      return;
+    }
+    // A parked phone reports no heading, so the marker keeps the last one.
+    const heading = reportedFix.heading ?? useTrackingStore.getState().fix?.heading ?? null;
+    const fix = { ...reportedFix, heading };
+    useTrackingStore.setState({ fix, fixValidUntilMs: getServerNow() + FIX_LIFETIME_MS });
+
+    const minGapMs = getServerState()?.trip ? MIN_TRIP_PING_GAP_MS : MIN_ONLINE_PING_GAP_MS;
+    if (Math.abs(fix.timestamp - lastSentTimestamp) >= minGapMs) {
+      lastSentTimestamp = fix.timestamp;
+      sendPing(fix);
+    }
+  };
+}
