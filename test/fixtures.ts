@@ -143,6 +143,25 @@ export function buildRequest(overrides: Partial<RideRequest> = {}): RideRequest 
   };
 }
 
+export function buildRequestCard(
+  overrides: Partial<Schemas['RequestCard']> = {},
+): Schemas['RequestCard'] {
+  return {
+    id: 'request-1',
+    pickup: { ...PICKUP, address: 'F-8' },
+    dropoff: { ...DROPOFF, address: 'H-12' },
+    vehicleType: 'car',
+    distanceM: 10_000,
+    durationS: 1200,
+    pickupDistanceM: 1200,
+    offeredFare: 500,
+    minimumPrice: 368,
+    maximumPrice: 920,
+    expiresAt: buildTimestamp(180),
+    ...overrides,
+  };
+}
+
 export function buildOffer(overrides: Partial<Offer> = {}): Offer {
   return {
     id: 'offer-1',

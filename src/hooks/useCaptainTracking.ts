@@ -1,15 +1,14 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createPingSender } from '../realtime/pings';
 import { useServerEvent } from '../realtime/serverEvents';
 import { usePlatform } from '../services/PlatformContext';
 import { useServerState } from '../store/serverStateStore';
+import { i18n } from '../translations';
 import { useLocationAccess } from './useLocationAccess';
 
 /** Sends pings, also from the background, while she is an online captain or drives a trip. */
 export function useCaptainTracking() {
-  const { t } = useTranslation();
   const { location, device } = usePlatform();
   const isWorking = useServerState(
     ({ user, captain, trip }) => captain?.online === true || trip?.captain.id === user.id,
@@ -21,10 +20,13 @@ export function useCaptainTracking() {
     if (!shouldTrack) {
       return undefined;
     }
-    const notice = { title: t('captain.tracking.title'), body: t('captain.tracking.body') };
+    const notice = {
+      title: i18n.t('captain.tracking.title'),
+      body: i18n.t('captain.tracking.body'),
+    };
     const started = location.startTracking(notice, createPingSender()).catch(console.warn);
     return () => void started.then(location.stopTracking).catch(console.warn);
-  }, [shouldTrack, location, t]);
+  }, [shouldTrack, location]);
 
   useServerEvent('offer.accepted', () => {
     if (isWorking) {

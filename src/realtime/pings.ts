@@ -11,11 +11,18 @@ const FIX_LIFETIME_MS = 30_000;
 const MIN_TRIP_PING_GAP_MS = 4000;
 const MIN_ONLINE_PING_GAP_MS = 13_000;
 
-function sendPing({ lat, lng, heading, timestamp }: LocationFix) {
-  // Some phones stamp a fix with satellite time, which a wrong phone clock makes look hours old.
-  const apparentAgeMs = Math.round(Date.now() - timestamp);
-  const ageMs = apparentAgeMs >= 0 && apparentAgeMs <= FIX_LIFETIME_MS ? apparentAgeMs : 0;
-  const body = { lat, lng, heading: heading ?? 0, ageMs };
+/** Phones stamp a fix with their own clock or with satellite time, which the server's matches. */
+function getFixAgeMs({ timestamp }: LocationFix): number {
+  const ages = [Date.now(), getServerNow()].map((now) => Math.abs(now - timestamp));
+  return Math.round(Math.min(...ages));
+}
+
+function isUsable(fix: LocationFix): boolean {
+  return (fix.accuracyM ?? 0) <= MAX_ACCURACY_M && getFixAgeMs(fix) <= FIX_LIFETIME_MS;
+}
+
+function sendPing(fix: LocationFix) {
+  const body = { lat: fix.lat, lng: fix.lng, heading: fix.heading ?? 0, ageMs: getFixAgeMs(fix) };
   if (!sendSocketPing(body)) {
     // The next fix replaces a lost ping, and her screen says so when none arrives.
     api.post('/captain/pings', { body }).catch(() => {});
@@ -27,7 +34,7 @@ export function createPingSender(): LocationListener {
   let lastSentTimestamp = -Infinity;
 
   return (reportedFix) => {
-    if (reportedFix.accuracyM !== null && reportedFix.accuracyM > MAX_ACCURACY_M) {
+    if (!isUsable(reportedFix)) {
       return;
     }
     // A parked phone reports no heading, so the marker keeps the last one.

@@ -18,7 +18,7 @@ type OfferActionsProps = {
 };
 
 /** Returns the one-tap prices above the fare, in tens of rupees and within her limit. */
-export function getCounterPrices({ offeredFare, maximumPrice }: RequestCard): number[] {
+function getCounterPrices({ offeredFare, maximumPrice }: RequestCard): number[] {
   return COUNTER_OFFER_PERCENTS.map(
     (percent) => Math.ceil((offeredFare * percent) / 1000) * 10,
   ).filter((price) => price <= maximumPrice);
