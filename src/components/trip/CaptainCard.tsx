@@ -32,7 +32,7 @@ export function CaptainCard({ trip: { captain, code, status } }: { trip: Trip })
               <Icon icon={BadgeCheck} size={17} color="action" />
             </View>
           </Row>
-          <Row gap={0} wrap style={styles.details}>
+          <Row gap={6} wrap style={styles.details}>
             {captain.ratingAvg !== undefined && <AverageRating value={captain.ratingAvg} />}
             <Text variant="secondary" color="textSecondary" style={styles.shrink}>
               {t('trip.vehicle', captain.vehicle)}
@@ -54,6 +54,6 @@ export function CaptainCard({ trip: { captain, code, status } }: { trip: Trip })
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
-  details: { columnGap: 6 },
+  details: { rowGap: 0 },
   shrink: { flexShrink: 1 },
 });

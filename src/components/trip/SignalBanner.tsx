@@ -20,7 +20,7 @@ export function SignalBanner({ trip }: { trip: Trip }) {
   const position = useCaptainPosition(trip.id);
 
   if (!isOnline || !isStale) {
-    return <OfflineBanner message={t('trip.passenger.offline')} />;
+    return <OfflineBanner message={t('common.offlineStale')} />;
   }
   return (
     <Banner

@@ -5,6 +5,7 @@ import type { Trip } from '../../api/types';
 import { useIsBefore } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOutboxItems } from '../../realtime/outbox';
+import { isLaterStatus } from '../../utils/tripStatus';
 import { Banner } from '../Banner';
 import { OfflineBanner } from '../OfflineBanner';
 
@@ -20,7 +21,7 @@ export function StageSyncBanner({ trip }: { trip: Trip }) {
   const isRecent = useIsBefore(
     pendingItem && Date.parse(pendingItem.queuedAt) + PENDING_NOTICE_DELAY_MS,
   );
-  const refusedItem = items.find(({ errorCode }) => errorCode);
+  const refusedItem = items.find(({ errorCode, input }) => errorCode && (trip.status === 'cancelled' || isLaterStatus(input.status, trip.status)));
 
   if (refusedItem?.errorCode) {
     const { input, errorCode } = refusedItem;

@@ -53,25 +53,34 @@ export function CaptainSummaryScreen({ trip }: { trip: Trip }) {
       </ListCard>
       <StageSyncBanner trip={trip} />
       {isUnpaid && <Banner tone="neutral" icon={Flag} message={t('trip.summary.unpaidNotice')} />}
-      <LowBalanceBanner />
+      <WalletFigures />
     </Screen>
   );
 }
 
-function LowBalanceBanner() {
+/** Renders nothing until the server has the completion, since the figures do not include it. */
+function WalletFigures() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const balance = useServerState((state) => state.captain?.balance);
+  const captain = useServerState((state) => (state.trip ? undefined : state.captain));
   const minimumBalance = useConfig()?.minimumBalance;
 
-  if (balance === undefined || minimumBalance === undefined || balance >= minimumBalance) {
+  if (!captain) {
     return null;
   }
   return (
-    <Banner
-      icon={Wallet}
-      message={t('trip.summary.lowBalance', { minimum: formatMoney(minimumBalance) })}
-      action={{ label: t('trip.summary.topUp'), onPress: () => navigation.navigate('Topup') }}
-    />
+    <>
+      {minimumBalance !== undefined && captain.balance < minimumBalance && (
+        <Banner
+          icon={Wallet}
+          message={t('trip.summary.lowBalance', { minimum: formatMoney(minimumBalance) })}
+          action={{ label: t('trip.summary.topUp'), onPress: () => navigation.navigate('Topup') }}
+        />
+      )}
+      <ListCard>
+        <ListRow title={t('trip.summary.today')} trailing={<Money amount={captain.todayEarnings} />} />
+        <ListRow title={t('trip.summary.balance')} trailing={<Money amount={captain.balance} color="text" />} />
+      </ListCard>
+    </>
   );
 }

@@ -8,9 +8,11 @@ import type { Trip } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { FieldError } from '../../components/FieldError';
 import { Outcome } from '../../components/Outcome';
 import { TripRouteSummary } from '../../components/rides/TripRouteSummary';
+import { TripTimeline } from '../../components/rides/TripTimeline';
 import { Screen } from '../../components/Screen';
 import { SosButton } from '../../components/sos/SosButton';
 import { isSafetyReason } from '../../components/trip/cancelReasons';
@@ -58,14 +60,16 @@ export function TripCancelledScreen({ trip, role }: { trip: Trip; role: TripRole
       footer={footer}
     >
       <Outcome icon={X} tone="failed" title={title} message={t('trip.cancelled.nothingOwed')} />
-      <Card>
-        <TripRouteSummary trip={trip} />
-      </Card>
       {cancelReason === 'no_show' && !isOwn && <Banner message={t('trip.cancelled.noShow')} />}
       {isOwn && (isSafetyReason(cancelReason) || !!startedAt) && (
         <Banner tone="success" icon={ShieldCheck} message={t('trip.reportOpened')} />
       )}
       {role === 'captain' && <StageSyncBanner trip={trip} />}
+      <Card>
+        <TripRouteSummary trip={trip} />
+        <Divider />
+        <TripTimeline trip={trip} />
+      </Card>
     </Screen>
   );
 }

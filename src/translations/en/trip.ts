@@ -32,7 +32,6 @@ export const trip = {
     codeTitle: 'Before you get in',
     codeHint: 'Ask her for this code',
     cash: 'cash',
-    offline: 'You are offline. This is your trip as we last knew it.',
   },
   signal: {
     lost: 'Signal lost',
@@ -105,7 +104,7 @@ export const trip = {
     action: 'Report no-show',
   },
   sync: {
-    offline: 'You are offline. We will send your trip updates later.',
+    offline: 'You are offline. We will send updates later.',
     pending: 'Saved on your phone. Still sending.',
     refused: '“{{stage}}” was not sent',
   },
@@ -115,6 +114,8 @@ export const trip = {
     unpaid: 'Fare not paid',
     fare: 'Fare',
     commission: 'Commission',
+    today: 'Earned today',
+    balance: 'Wallet balance',
     commissionHint: 'Taken from your wallet',
     unpaidNotice: 'Our team follows up on unpaid fares. Your report will be in Help.',
     lowBalance: 'Your wallet is below {{minimum}}. Top up to go online again.',

@@ -35,7 +35,6 @@ export const trip: typeof english = {
     codeTitle: 'بیٹھنے سے پہلے',
     codeHint: 'ان سے یہ کوڈ پوچھیں',
     cash: 'نقد',
-    offline: 'آپ آف لائن ہیں۔ یہ آپ کے سفر کی آخری معلوم صورتحال ہے۔',
   },
   signal: {
     lost: 'سگنل نہیں مل رہا',
@@ -118,6 +117,8 @@ export const trip: typeof english = {
     unpaid: 'کرایہ نہیں ملا',
     fare: 'کرایہ',
     commission: 'کمیشن',
+    today: 'آج کی کمائی',
+    balance: 'والٹ میں رقم',
     commissionHint: 'آپ کے والٹ سے کٹتا ہے',
     unpaidNotice: 'ہماری ٹیم اس کرایے کا معاملہ دیکھے گی۔ آپ کی رپورٹ مدد کے صفحے پر ہوگی۔',
     lowBalance: 'والٹ میں {{minimum, ltr}} سے کم رقم ہے۔ آن لائن ہونے کے لیے رقم ڈالیں۔',
