@@ -37,6 +37,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline input on a phone starts one line high and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-safe-area-context reads the insets from the padding of this probe element. */
 body > div[style*='safe-area-inset'] {
   padding-top: var(--status-bar-height) !important;

@@ -30,7 +30,7 @@ test('help and report threads', async ({ openApp, openApi, t, capture }) => {
   await capture(app, 'help');
 
   await page.getByRole('button', { name: t('help.callHelpline') }).click();
-  await expect(page.getByText(t('help.fallback.callTitle'))).toBeVisible();
+  await expect(page.getByText(t('help.fallback.callFailed'))).toBeVisible();
   await capture(app, 'help-copy-number');
   await page.getByRole('button', { name: t('common.close'), exact: true }).click();
 

@@ -18,11 +18,11 @@ export function useSupportActions() {
   const { links } = usePlatform();
   const { helplinePhone, whatsappPhone } = useSupportContacts();
 
-  async function offerNumber(phone: string, title: string, icon: LucideIcon) {
+  async function offerNumber(phone: string, message: string, icon: LucideIcon) {
     const shouldCopy = await confirmAction({
-      title,
+      title: formatPhone(phone),
       icon,
-      message: t('help.fallback.message', { phone: formatPhone(phone) }),
+      message,
       confirmLabel: t('help.fallback.copy'),
       cancelLabel: t('common.close'),
     });
@@ -42,14 +42,14 @@ export function useSupportActions() {
   }
 
   function dialPhone(phone: string) {
-    links.dialPhone(phone).catch(() => offerNumber(phone, t('help.fallback.callTitle'), Phone));
+    links.dialPhone(phone).catch(() => offerNumber(phone, t('help.fallback.callFailed'), Phone));
   }
 
   function messageSupport(subject?: SupportSubject) {
     const digits = whatsappPhone.replace(/\D/g, '');
     links
       .openBrowser(`https://wa.me/${digits}?text=${encodeURIComponent(getDraft(subject))}`)
-      .catch(() => offerNumber(whatsappPhone, t('help.fallback.whatsappTitle'), MessageCircle));
+      .catch(() => offerNumber(whatsappPhone, t('help.fallback.whatsappFailed'), MessageCircle));
   }
 
   return { dialPhone, messageSupport, callHelpline: () => dialPhone(helplinePhone) };

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Report } from '../../api/types';
 import { Chip } from '../Chip';
@@ -23,8 +24,13 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
           label={t(`reports.categories.${category}`)}
           selected={category === value}
           onPress={() => onChange(category)}
+          style={styles.chip}
         />
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, flexBasis: '45%', alignSelf: 'stretch', justifyContent: 'flex-start' },
+});

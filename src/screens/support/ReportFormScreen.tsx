@@ -60,15 +60,18 @@ export function ReportFormScreen({ navigation, route }: ScreenProps<'ReportForm'
       title={t('reports.reportProblem')}
       banner={<OfflineBanner fullWidth message={t('reports.form.offline')} />}
       footer={
-        <Button
-          label={t('reports.form.submit')}
-          pending={formState.isSubmitting || formState.isSubmitSuccessful}
-          onPress={submit}
-        />
+        <>
+          {/* The categories may have scrolled out of view by the time she submits. */}
+          <FieldError message={formState.errors.category?.message} />
+          <Button
+            label={t('reports.form.submit')}
+            pending={formState.isSubmitting || formState.isSubmitSuccessful}
+            onPress={submit}
+          />
+        </>
       }
     >
       <Text variant="label">{t('reports.form.category')}</Text>
-      <FieldError message={formState.errors.category?.message} />
       <Controller
         control={control}
         name="category"

@@ -11,9 +11,8 @@ export const help = {
     report: 'Assalam o alaikum, I need help with my Saheli report {{reference}}.',
   },
   fallback: {
-    callTitle: 'This phone could not start the call',
-    whatsappTitle: 'This phone could not open WhatsApp',
-    message: 'You can reach this number yourself: {{phone}}',
+    callFailed: 'This phone could not start the call. You can dial the number yourself.',
+    whatsappFailed: 'This phone could not open WhatsApp. You can message the number yourself.',
     copy: 'Copy number',
     copied: 'Number copied',
   },
