@@ -112,3 +112,47 @@ func (r testRide) getTrip(t *testing.T, viewer actor) apigen.Trip {
 	t.Helper()
 	return mustCall[apigen.Trip](t, viewer, "GET", r.getPath(""), nil)
 }
+
+func (a actor) offerPrice(t *testing.T, request apigen.RideRequest, price int) error {
+	return a.call(t, "POST", fmt.Sprintf("/requests/%s/offers", request.ID), object{"price": price})
+}
+
+func (a actor) acceptOffer(t *testing.T, offer apigen.Offer) error {
+	return a.call(t, "POST", fmt.Sprintf("/offers/%s/accept", offer.ID), nil)
+}
+
+func (a actor) declineOffer(t *testing.T, offer apigen.Offer) error {
+	return a.call(t, "POST", fmt.Sprintf("/offers/%s/decline", offer.ID), nil)
+}
+
+func (a actor) cancelRequest(t *testing.T, request apigen.RideRequest) error {
+	return a.call(t, "POST", fmt.Sprintf("/requests/%s/cancel", request.ID), nil)
+}
+
+func (a actor) listCards(t *testing.T) []apigen.RequestCard {
+	t.Helper()
+	return mustCall[apigen.RequestCardPage](t, a, "GET", "/captain/requests", nil).Items
+}
+
+// createOnlineCaptain returns a captain who is online at point.
+func (env *testEnv) createOnlineCaptain(t *testing.T, point geo.Point) actor {
+	t.Helper()
+	captain := env.createCaptain(t)
+	captain.goOnline(t, point)
+	return captain
+}
+
+// testOffer is an open request at Rs 500 with one outstanding offer.
+type testOffer struct {
+	passenger actor
+	captain   actor
+	request   apigen.RideRequest
+	offer     apigen.Offer
+}
+
+func (env *testEnv) createOffer(t *testing.T) testOffer {
+	t.Helper()
+	passenger, captain := env.createPassenger(t), env.createCaptain(t)
+	request := passenger.createRequest(t)
+	return testOffer{passenger: passenger, captain: captain, request: request, offer: captain.sendOffer(t, request)}
+}
