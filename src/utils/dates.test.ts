@@ -1,5 +1,5 @@
 import { useSettingsStore } from '../store/settingsStore';
-import { formatDateTime, formatTimeAgo, formatWeek } from './dates';
+import { formatDateTime, formatPeriod, formatTimeAgo, formatWeek, getWeekPeriod } from './dates';
 
 const SATURDAY_NOON = '2027-01-09T12:00:00+05:00';
 
@@ -35,4 +35,24 @@ it('names the part of the day in Urdu', () => {
   useSettingsStore.setState({ language: 'ur' });
 
   expect(formatDateTime('2027-01-02T13:25:00+05:00', SATURDAY_NOON)).toBe('2 جنوری، دوپہر 1:25');
+});
+
+it.each(['2027-01-04T00:00:00+05:00', '2027-01-10T23:59:00+05:00'])(
+  'finds the Karachi week before the one of %s',
+  (input) => {
+    expect(getWeekPeriod(-1, input)).toEqual({
+      start: Date.parse('2026-12-28T00:00:00+05:00'),
+      end: Date.parse('2027-01-04T00:00:00+05:00'),
+    });
+  },
+);
+
+it.each([
+  { input: ['01-04', '01-11'], expected: '4 – 10 January' },
+  { input: ['01-25', '02-02'], expected: '25 January – 1 February' },
+  { input: ['01-04', '01-05'], expected: '4 January' },
+])('formats the period $input without its exclusive end', ({ input: [start, end], expected }) => {
+  const getMidnight = (date?: string) => `2027-${date}T00:00:00+05:00`;
+
+  expect(formatPeriod(getMidnight(start), getMidnight(end), SATURDAY_NOON)).toBe(expected);
 });

@@ -1,0 +1,121 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { fakeApi } from '../../../test/fakeApi';
+import { buildReviewerState } from '../../../test/fixtures';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/tripScenarios';
+import type { Bonus } from '../../api/bonuses';
+
+const BONUSES = '/review/bonuses';
+const BONUS = '/review/bonuses/{id}';
+
+const ENDED_BONUS: Bonus = {
+  id: 'bonus-1',
+  paidCount: 12,
+  rule: {
+    title: 'Eid bonus',
+    targetTrips: 30,
+    reward: 1000,
+    periodStart: '2020-05-23T19:00:00.000Z',
+    periodEnd: '2020-05-24T19:00:00.000Z',
+  },
+};
+
+const typeInto = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function renderBonuses(items: Bonus[]) {
+  fakeApi.on('get', BONUSES, () => ({ items }));
+  fakeApi.on('post', BONUSES, ({ body }) => {
+    items.push({ ...body, paidCount: 0 });
+    return { ...body, paidCount: 0 };
+  });
+  fakeApi.on('put', BONUS, ({ body }) => ({ ...ENDED_BONUS, rule: body }));
+  await renderApp({ state: buildReviewerState(), tab: 'Bonuses' });
+}
+
+async function fillNewBonus() {
+  await renderBonuses([]);
+  await screen.findByText('No bonuses yet');
+  await pressButton('New bonus');
+  typeInto('Name that captains see', ' Weekly bonus ');
+  typeInto('Trips to complete', '۲۰');
+  typeInto('Reward', 'Rs 1,500');
+}
+
+async function editEndedBonus() {
+  await renderBonuses([ENDED_BONUS]);
+  await userEvent.press(await screen.findByRole('button', { name: /Eid bonus/ }));
+}
+
+it('lists a bonus with its period and payouts', async () => {
+  await renderBonuses([ENDED_BONUS]);
+
+  expect(await screen.findByText('30 trips, 24 May 2020')).toBeOnTheScreen();
+  expect(screen.getByText('Ended')).toBeOnTheScreen();
+  expect(screen.getByText('Paid to 12 captains')).toBeOnTheScreen();
+});
+
+it('creates a bonus and shows it in the list', async () => {
+  await fillNewBonus();
+  await userEvent.press(screen.getByRole('radio', { name: 'Next month' }));
+
+  await pressButton('Save bonus');
+
+  expect(await screen.findByText('Upcoming')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('post', BONUSES)).toMatchObject([
+    { body: { rule: { title: 'Weekly bonus', targetTrips: 20, reward: 1500 } } },
+  ]);
+});
+
+it.each([
+  { field: 'Name that captains see', input: ' ', expected: 'Give the bonus a name.' },
+  { field: 'Trips to complete', input: '2.5', expected: /whole number of trips/ },
+  { field: 'Trips to complete', input: '0', expected: /whole number of trips/ },
+  { field: 'Reward', input: '25001', expected: 'Enter a reward from Rs 1 to Rs 25,000.' },
+])('refuses "$input" in $field', async ({ field, input, expected }) => {
+  await fillNewBonus();
+  typeInto(field, input);
+
+  await pressButton('Save bonus');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+  expect(fakeApi.getRequests('post', BONUSES)).toEqual([]);
+});
+
+it('applies a change made after a lost response to the same bonus', async () => {
+  await fillNewBonus();
+  fakeApi.fail('post', BONUSES, 'NETWORK');
+  await pressButton('Save bonus');
+  fakeApi.on('post', BONUSES, ENDED_BONUS);
+  typeInto('Reward', '900');
+
+  await pressButton('Save bonus');
+
+  await screen.findByText('Bonus saved');
+  const id = fakeApi.getRequests('post', BONUSES)[0]?.body.id;
+  expect(fakeApi.getRequests('put', BONUS)).toMatchObject([
+    { path: { id }, body: { reward: 900 } },
+  ]);
+});
+
+it('edits a target and keeps the rest of the rule', async () => {
+  await editEndedBonus();
+  typeInto('Trips to complete', '25');
+
+  await pressButton('Save bonus');
+
+  await screen.findByText('Bonus saved');
+  expect(fakeApi.getRequests('put', BONUS)[0]?.body).toEqual({
+    ...ENDED_BONUS.rule,
+    targetTrips: 25,
+  });
+});
+
+it('moves the last day along when the first day passes it', async () => {
+  await editEndedBonus();
+
+  await pressButton('First day: one day later');
+
+  expect(screen.getAllByText('Monday 25 May 2020')).toHaveLength(2);
+});

@@ -1,0 +1,110 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildApiError, fakeApi } from '../../../test/fakeApi';
+import { buildCaptainState, buildTimestamp } from '../../../test/fixtures';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/tripScenarios';
+import type { Schemas } from '../../api/types';
+import { navigationRef } from '../../navigation/navigationRef';
+
+const PERFORMANCE = '/captain/performance';
+const DAY_S = 86_400;
+
+function buildPerformance(overrides: Partial<Schemas['Performance']> = {}): Schemas['Performance'] {
+  return {
+    weekStart: '2027-01-04',
+    hasEarlierWeeks: true,
+    earnings: 2250,
+    tripCount: 5,
+    days: [2, 3, 0, 0, 0, 0, 0].map((tripCount, index) => ({
+      date: `2027-01-${String(4 + index).padStart(2, '0')}`,
+      earnings: 450 * tripCount,
+      tripCount,
+    })),
+    bonuses: [],
+    ...overrides,
+  };
+}
+
+async function renderPerformance(overrides: Partial<Schemas['Performance']> = {}) {
+  fakeApi.on('get', PERFORMANCE, buildPerformance(overrides));
+  await renderApp({ state: buildCaptainState(), tab: 'Performance' });
+  await screen.findByText('5 trips, after commission');
+}
+
+it("shows the week's earnings and figures", async () => {
+  await renderPerformance({ ratingAvg: 4.86, acceptanceRate: 0.716, completionRate: 0 });
+
+  expect(screen.getByText(/^Rs\s2,250$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rating: 4.9')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Acceptance: 72%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Completion: 0%')).toBeOnTheScreen();
+});
+
+it('shows a dash for each figure without data', async () => {
+  await renderPerformance();
+
+  expect(screen.getAllByText('–')).toHaveLength(3);
+});
+
+it('shows the day whose bar she presses', async () => {
+  await renderPerformance();
+
+  await pressButton('Tuesday, Rs 1,350');
+
+  expect(screen.getByText('3 trips, after commission')).toBeOnTheScreen();
+});
+
+it('goes back as far as her first week', async () => {
+  await renderPerformance();
+  fakeApi.on('get', PERFORMANCE, buildPerformance({ tripCount: 1, hasEarlierWeeks: false }));
+
+  await pressButton('Earlier week');
+
+  expect(await screen.findByText('1 trip, after commission')).toBeOnTheScreen();
+  expect(screen.getByText('Last week')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('get', PERFORMANCE).at(-1)?.query).toEqual({ weeksAgo: 1 });
+  expect(screen.getByRole('button', { name: 'Earlier week' })).toBeDisabled();
+});
+
+it('can return from a week that fails to load', async () => {
+  await renderPerformance();
+  fakeApi.on('get', PERFORMANCE, () => Promise.reject(buildApiError('INTERNAL')));
+  await pressButton('Earlier week');
+  await screen.findByText('We could not load this');
+
+  await pressButton('Later week');
+
+  expect(await screen.findByText('5 trips, after commission')).toBeOnTheScreen();
+});
+
+it.each([
+  { input: {}, expected: '6 more trips to go' },
+  { input: { paid: true }, expected: 'Paid to your wallet' },
+  { input: { periodEnd: buildTimestamp(-60) }, expected: 'This bonus has ended' },
+  { input: { periodStart: buildTimestamp(DAY_S) }, expected: /^Starts on / },
+])('describes a bonus as $expected', async ({ input, expected }) => {
+  const bonus = {
+    id: 'bonus-1',
+    title: 'Weekly bonus',
+    targetTrips: 30,
+    completedTrips: 24,
+    reward: 1000,
+    periodStart: buildTimestamp(-DAY_S),
+    periodEnd: buildTimestamp(2 * DAY_S),
+    paid: false,
+  };
+
+  await renderPerformance({ bonuses: [{ ...bonus, ...input }] });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('opens her trips', async () => {
+  await renderPerformance();
+  fakeApi.on('get', '/trips', { items: [] });
+
+  await userEvent.press(screen.getByRole('button', { name: /Your trips/ }));
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('TripHistory');
+});
