@@ -63,7 +63,7 @@ func (a actor) sendOffer(t *testing.T, request apigen.RideRequest) apigen.Offer 
 func (env *testEnv) sendPing(t *testing.T, captain actor, point geo.Point) {
 	t.Helper()
 	require.NoError(t, captain.call(t, "POST", "/captain/pings", apigen.PingInput{Lat: point.Lat, Lng: point.Lng}))
-	require.NoError(t, env.app.Services.Tracking.FlushPings(t.Context()))
+	env.flushPings(t)
 }
 
 // createRide returns a trip at Rs 500 between two new users, in the stage status.

@@ -14,7 +14,7 @@ func (a *App) ListJobs() []jobs.Job {
 		{Name: "expire offers", Interval: time.Second, Run: services.Rides.ExpireOffers},
 		{Name: "expire requests", Interval: time.Second, Run: services.Rides.ExpireRequests},
 		{Name: "dispatch requests", Interval: 5 * time.Second, Run: services.Rides.DispatchOpenRequests},
-		{Name: "evict expired assignments", Interval: time.Minute, Run: services.Tracking.EvictExpiredAssignments},
+		{Name: "evict idle captains", Interval: time.Minute, Run: services.Tracking.EvictIdleCaptains},
 		{Name: "delete old pings", Interval: time.Hour, Run: services.Tracking.DeleteOldPings},
 		{Name: "escalate SOS alerts", Interval: 2 * time.Second, Run: services.Support.EscalateAlerts},
 		{Name: "close revoked sockets", Interval: time.Minute, Run: services.Auth.CloseRevokedSockets},

@@ -44,6 +44,8 @@ func Open(settings config.Database, clock clockwork.Clock, log *slog.Logger) (*g
 	connection.ConnectTimeout = connectTimeout
 	connection.RuntimeParams["statement_timeout"] = "15s"
 	connection.RuntimeParams["idle_in_transaction_session_timeout"] = "30s"
+	// Compiling a query takes longer than running any of ours.
+	connection.RuntimeParams["jit"] = "off"
 
 	pool := stdlib.OpenDB(*connection)
 	pool.SetMaxOpenConns(settings.MaxConnections)

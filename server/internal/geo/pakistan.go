@@ -19,7 +19,10 @@ const borderMarginDegrees = 0.05
 //go:embed pakistan.wkt
 var pakistanWKT string
 
-var pakistanOutline = mustParsePolygon(pakistanWKT)
+var (
+	pakistanOutline = mustParsePolygon(pakistanWKT)
+	pakistanBounds  = pakistanOutline.Bound().Pad(borderMarginDegrees)
+)
 
 // IsInPakistan reports whether point is inside Pakistan's outline or within
 // about 5 km of it. It is false for NaN and infinite coordinates.
@@ -27,6 +30,12 @@ func IsInPakistan(point Point) bool {
 	position := point.toOrb()
 	return planar.PolygonContains(pakistanOutline, position) ||
 		planar.DistanceFrom(pakistanOutline, position) <= borderMarginDegrees
+}
+
+// IsInPakistanBounds reports whether a finite point is inside the bounding box of the
+// points that IsInPakistan accepts. It is the cheaper test, for use on every ping.
+func IsInPakistanBounds(point Point) bool {
+	return pakistanBounds.Contains(point.toOrb())
 }
 
 func mustParsePolygon(text string) orb.Polygon {

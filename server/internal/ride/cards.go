@@ -3,6 +3,7 @@ package ride
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"math"
 	"slices"
@@ -10,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"saheli/server/internal/apigen"
+	"saheli/server/internal/captain"
 	"saheli/server/internal/fare"
 	"saheli/server/internal/geo"
 	"saheli/server/internal/model"
@@ -21,17 +23,16 @@ const maxCardCount = 100
 // first. It returns none while she cannot be matched.
 func (s *Service) ListCards(ctx context.Context, captainID uuid.UUID) ([]apigen.RequestCard, error) {
 	db, now, cards := s.DB.WithContext(ctx), s.Clock.Now(), []apigen.RequestCard{}
-	var standings []standing
-	if err := selectStandings(db).Where("users.id = ?", captainID).Find(&standings).Error; err != nil {
+	viewer, err := loadStanding(db, captainID)
+	if err != nil && !errors.Is(err, captain.ErrNotApproved) {
 		return nil, fmt.Errorf("load captain %s: %w", captainID, err)
 	}
-	if isEligible := len(standings) == 1 && s.checkCanBeMatched(standings[0], now) == nil; !isEligible {
+	if isEligible := s.checkCanBeMatched(viewer, now) == nil; !isEligible {
 		return cards, nil
 	}
-	viewer := standings[0]
 
 	var requests []model.RideRequest
-	err := whereOfferableBy(db, viewer).
+	err = whereOfferableBy(db, viewer).
 		Where("status = 'open' AND expires_at > ? AND pickup_cell IN ?", now, geo.CoveringCells(viewer.Position, MatchRadiusM)).
 		Find(&requests).Error
 	if err != nil {
@@ -39,7 +40,7 @@ func (s *Service) ListCards(ctx context.Context, captainID uuid.UUID) ([]apigen.
 	}
 	for _, request := range requests {
 		if viewer.isInRange(request) {
-			cards = append(cards, addPickupDistance(s.newCard(request), viewer))
+			cards = append(cards, addPickupDistance(s.newCard(request), viewer.Position))
 		}
 	}
 	slices.SortFunc(cards, func(a, b apigen.RequestCard) int {
@@ -82,7 +83,7 @@ func (s *Service) newCard(request model.RideRequest) apigen.RequestCard {
 
 // addPickupDistance measures to the card's approximate pickup. Distances to the
 // exact point from three positions would reveal it.
-func addPickupDistance(card apigen.RequestCard, viewer standing) apigen.RequestCard {
-	card.PickupDistanceM = int(math.Round(geo.DistanceM(viewer.Position, geo.Point{Lat: card.Pickup.Lat, Lng: card.Pickup.Lng})))
+func addPickupDistance(card apigen.RequestCard, position geo.Point) apigen.RequestCard {
+	card.PickupDistanceM = int(math.Round(geo.DistanceM(position, geo.Point{Lat: card.Pickup.Lat, Lng: card.Pickup.Lng})))
 	return card
 }

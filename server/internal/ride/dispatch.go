@@ -15,85 +15,104 @@ import (
 	"saheli/server/internal/realtime"
 )
 
-const (
-	firstWaveSize = 50
-	// firstWaveDuration spares the other captains a card that the nearest take at once.
-	firstWaveDuration = 5 * time.Second
-	// laterWaveSize keeps the id list of a wave within PostgreSQL's limit on parameters.
-	laterWaveSize = 10_000
+// firstWaveDuration spares the other captains a card that the nearest take at once.
+const firstWaveDuration = 5 * time.Second
+
+// audience selects the nearest captains who can be matched with a request.
+type audience struct {
+	radiusM float64
+	limit   int
+	hasCard bool
+}
+
+var (
+	firstWave = audience{radiusM: MatchRadiusM, limit: 50}
+	// denseFirstWave finds the same captains in a busy area, from a fraction of the positions.
+	denseFirstWave = audience{radiusM: 1200, limit: firstWave.limit}
+	laterWave      = audience{radiusM: MatchRadiusM, limit: math.MaxInt32}
+	cardHolders    = audience{radiusM: MatchRadiusM, limit: math.MaxInt32, hasCard: true}
 )
+
+type recipient struct {
+	CaptainID uuid.UUID
+	Position  geo.Point `gorm:"embedded"`
+}
 
 // DispatchOpenRequests sends each request, after its first wave, to the eligible captains who do not have its card.
 func (s *Service) DispatchOpenRequests(ctx context.Context) error {
 	now := s.Clock.Now()
 	filter := s.DB.Where("created_at <= ? AND expires_at > ?", now.Add(-firstWaveDuration), now)
 	return s.visitOpenRequests(ctx, filter, func(tx *gorm.DB, events *realtime.Batch, row requestRow) error {
-		return s.dispatch(tx, events, row.RideRequest, laterWaveSize)
+		recipients, err := s.findRecipients(tx, row.RideRequest, laterWave)
+		if err != nil {
+			return err
+		}
+		return s.dispatch(tx, events, row.RideRequest, recipients)
 	})
 }
 
-// dispatch sends a locked request to at most waveSize of the nearest eligible captains who do not have its card.
-func (s *Service) dispatch(tx *gorm.DB, events *realtime.Batch, request model.RideRequest, waveSize int) error {
-	candidateIDs, err := findCandidateIDs(tx, request, s.Clock.Now(), waveSize)
-	if err != nil || len(candidateIDs) == 0 {
-		return err
+func (s *Service) dispatchFirstWave(tx *gorm.DB, events *realtime.Batch, request model.RideRequest) error {
+	recipients, err := s.findRecipients(tx, request, denseFirstWave)
+	if err == nil && len(recipients) < firstWave.limit {
+		recipients, err = s.findRecipients(tx, request, firstWave)
 	}
-	recipientIDs, err := s.sendCards(tx, events, request, candidateIDs)
 	if err != nil {
 		return err
 	}
-	for _, captainID := range recipientIDs {
-		events.Notify(captainID, apigen.Notification{Kind: apigen.NotificationKindRequest, Amount: &request.OfferedFare})
+	return s.dispatch(tx, events, request, recipients)
+}
+
+// dispatch sends a locked request to new recipients, and records that they have its card.
+func (s *Service) dispatch(tx *gorm.DB, events *realtime.Batch, request model.RideRequest, recipients []recipient) error {
+	if len(recipients) == 0 {
+		return nil
 	}
-	return tx.Exec(`
-		INSERT INTO request_recipients (request_id, captain_id) SELECT $1, unnest($2::uuid[])
-		ON CONFLICT DO NOTHING`, request.ID, recipientIDs).Error
+	s.sendCards(events, request, recipients)
+	captainIDs := make([]uuid.UUID, len(recipients))
+	for index, receiver := range recipients {
+		captainIDs[index] = receiver.CaptainID
+		events.Notify(receiver.CaptainID, apigen.Notification{Kind: apigen.NotificationKindRequest, Amount: &request.OfferedFare})
+	}
+	return tx.Exec("INSERT INTO request_recipients (request_id, captain_id) SELECT $1, unnest($2::uuid[])", request.ID, captainIDs).Error
 }
 
 // resendCards replaces the cards of a locked request that has changed.
 func (s *Service) resendCards(tx *gorm.DB, events *realtime.Batch, request model.RideRequest) error {
-	var recipientIDs []uuid.UUID
-	if err := tx.Table("request_recipients").Where("request_id = ?", request.ID).Pluck("captain_id", &recipientIDs).Error; err != nil {
-		return err
-	}
-	_, err := s.sendCards(tx, events, request, recipientIDs)
+	recipients, err := s.findRecipients(tx, request, cardHolders)
+	s.sendCards(events, request, recipients)
 	return err
 }
 
-// sendCards sends a card to each of captainIDs who is eligible and in range, and returns their ids.
-func (s *Service) sendCards(tx *gorm.DB, events *realtime.Batch, request model.RideRequest, captainIDs []uuid.UUID) ([]uuid.UUID, error) {
-	var captains []standing
-	if err := selectStandings(tx).Where("users.id IN ?", captainIDs).Find(&captains).Error; err != nil {
-		return nil, err
+func (s *Service) sendCards(events *realtime.Batch, request model.RideRequest, recipients []recipient) {
+	card := s.newCard(request)
+	for _, receiver := range recipients {
+		events.Add(receiver.CaptainID, realtime.Event{Type: "request.new", Data: addPickupDistance(card, receiver.Position)})
 	}
-	now, card := s.Clock.Now(), s.newCard(request)
-	captains = slices.DeleteFunc(captains, func(c standing) bool { return s.checkCanBeMatched(c, now) != nil || !c.isInRange(request) })
-	recipientIDs := make([]uuid.UUID, len(captains))
-	for index, c := range captains {
-		recipientIDs[index] = c.CaptainID
-		events.Add(c.CaptainID, realtime.Event{Type: "request.new", Data: addPickupDistance(card, c)})
-	}
-	return recipientIDs, nil
 }
 
-// findCandidateIDs returns the nearest online, free captains whom request may reach and
-// has not reached. It orders by planar distance, which at 5 km is exact to about a metre.
-func findCandidateIDs(tx *gorm.DB, request model.RideRequest, now time.Time, limit int) ([]uuid.UUID, error) {
+// findRecipients is checkCanBeMatched for many captains. It needs no test of approval, role,
+// suspension or lock, because each of those takes a captain offline. The scalar
+// subqueries run after the sort, and so only until the limit is reached.
+func (s *Service) findRecipients(tx *gorm.DB, request model.RideRequest, target audience) ([]recipient, error) {
 	pickup := request.Pickup.Point()
-	var captainIDs []uuid.UUID
+	// The query's planar distance, in degrees of latitude, is off by less than this margin.
+	const marginM = 5
+	radiusDegrees := geo.Offset(pickup, 0, target.radiusM+marginM).Lat - pickup.Lat
+	var recipients []recipient
 	err := tx.Raw(`
-		SELECT captain_id FROM (
-			SELECT captain_id, point(lng * $1, lat) <-> point($2::float8 * $1, $3) AS distance
-			FROM captain_positions WHERE cell = ANY($4) AND recorded_at >= $5 ORDER BY distance
+		SELECT captain_id, lat, lng FROM (
+			SELECT captain_id, lat, lng, point((lng - $1) * cosd($2), lat - $2) <-> point(0, 0) AS distance
+			FROM captain_positions WHERE cell = ANY($3) AND recorded_at >= $4 ORDER BY distance
 		) AS nearby
-		WHERE captain_id <> $6
-		  AND (SELECT online FROM captain_availabilities WHERE captain_id = nearby.captain_id)
-		  AND (SELECT type FROM vehicles WHERE captain_id = nearby.captain_id AND retired_at IS NULL) = $7
-		  AND (SELECT id FROM trips WHERE captain_id = nearby.captain_id AND ended_at IS NULL) IS NULL
+		WHERE distance <= $5 AND captain_id <> $6
 		  AND captain_id NOT IN (SELECT captain_id FROM match_blocks WHERE passenger_id = $6)
-		  AND captain_id NOT IN (SELECT captain_id FROM request_recipients WHERE request_id = $8)
-		ORDER BY distance LIMIT $9`,
-		math.Cos(pickup.Lat*math.Pi/180), pickup.Lng, pickup.Lat, geo.CoveringCells(pickup, MatchRadiusM), now.Add(-maxPositionAge),
-		request.PassengerID, request.VehicleType, request.ID, limit).Scan(&captainIDs).Error
-	return captainIDs, err
+		  AND (captain_id IN (SELECT captain_id FROM request_recipients WHERE request_id = $7)) = $8
+		  AND (SELECT online FROM captain_availabilities WHERE captain_id = nearby.captain_id)
+		  AND (SELECT type FROM vehicles WHERE captain_id = nearby.captain_id AND retired_at IS NULL) = $9
+		  AND coalesce((SELECT balance FROM wallets WHERE captain_id = nearby.captain_id), 0) >= $10
+		  AND (SELECT id FROM trips WHERE captain_id = nearby.captain_id AND ended_at IS NULL) IS NULL
+		ORDER BY distance LIMIT $11`,
+		pickup.Lng, pickup.Lat, geo.CoveringCells(pickup, target.radiusM), s.Clock.Now().Add(-maxPositionAge), radiusDegrees,
+		request.PassengerID, request.ID, target.hasCard, request.VehicleType, s.MinimumBalance, target.limit).Scan(&recipients).Error
+	return slices.DeleteFunc(recipients, func(r recipient) bool { return geo.DistanceM(r.Position, pickup) > target.radiusM }), err
 }

@@ -46,7 +46,7 @@ func (s *Service) CreateRequest(ctx context.Context, passengerID uuid.UUID, inpu
 		if err := tx.Create(&row.RideRequest).Error; err != nil {
 			return err
 		}
-		return s.dispatch(tx, events, row.RideRequest, firstWaveSize)
+		return s.dispatchFirstWave(tx, events, row.RideRequest)
 	})
 	if database.IsUniqueViolation(err, "ride_requests_pkey") {
 		return apigen.RideRequest{}, apperror.ErrIDConflict

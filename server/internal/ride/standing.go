@@ -35,8 +35,9 @@ type standing struct {
 	IsOnTrip        bool
 }
 
-func selectStandings(db *gorm.DB) *gorm.DB {
-	return db.Table("users").
+// loadStanding returns CAPTAIN_NOT_APPROVED for a user who has not applied.
+func loadStanding(db *gorm.DB, captainID uuid.UUID) (standing, error) {
+	query := db.Table("users").
 		Select(`users.id AS captain_id, suspension_reason IS NOT NULL AS is_suspended,
 			active_role = 'captain' AND deleted_at IS NULL AS is_acting_captain, profile.status = 'approved' AS is_approved,
 			vehicles.id AS vehicle_id, vehicles.type AS vehicle_type, balance, online, locked_until, lat, lng, recorded_at,
@@ -45,12 +46,9 @@ func selectStandings(db *gorm.DB) *gorm.DB {
 		Joins("JOIN vehicles ON vehicles.captain_id = users.id AND retired_at IS NULL").
 		Joins("LEFT JOIN wallets ON wallets.captain_id = users.id").
 		Joins("LEFT JOIN captain_availabilities AS availability ON availability.captain_id = users.id").
-		Joins("LEFT JOIN captain_positions AS position ON position.captain_id = users.id")
-}
-
-// loadStanding returns CAPTAIN_NOT_APPROVED for a user who has not applied.
-func loadStanding(db *gorm.DB, captainID uuid.UUID) (standing, error) {
-	return database.TakeOr[standing](selectStandings(db).Where("users.id = ?", captainID), captain.ErrNotApproved)
+		Joins("LEFT JOIN captain_positions AS position ON position.captain_id = users.id").
+		Where("users.id = ?", captainID)
+	return database.TakeOr[standing](query, captain.ErrNotApproved)
 }
 
 func (c standing) isLocked(now time.Time) bool {

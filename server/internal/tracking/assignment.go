@@ -1,7 +1,6 @@
 package tracking
 
 import (
-	"context"
 	"maps"
 	"sync"
 	"time"
@@ -26,31 +25,17 @@ type assignment struct {
 type assignmentEntry struct {
 	load      func() (assignment, error)
 	expiresAt time.Time
-
-	mutex            sync.Mutex
-	latestRecordedAt time.Time
-}
-
-// advance records the time of a ping, and reports whether no newer ping preceded it.
-func (e *assignmentEntry) advance(recordedAt time.Time) bool {
-	e.mutex.Lock()
-	defer e.mutex.Unlock()
-	if recordedAt.Before(e.latestRecordedAt) {
-		return false
-	}
-	e.latestRecordedAt = recordedAt
-	return true
 }
 
 // AssignmentCache saves a query per ping. It implements realtime.UserCache.
 type AssignmentCache struct {
 	mutex   sync.Mutex
-	entries map[uuid.UUID]*assignmentEntry
+	entries map[uuid.UUID]assignmentEntry
 }
 
 // NewAssignmentCache returns an empty cache.
 func NewAssignmentCache() *AssignmentCache {
-	return &AssignmentCache{entries: map[uuid.UUID]*assignmentEntry{}}
+	return &AssignmentCache{entries: map[uuid.UUID]assignmentEntry{}}
 }
 
 // Evict makes the next ping of captainID read the database.
@@ -67,33 +52,35 @@ func (c *AssignmentCache) Clear() {
 	clear(c.entries)
 }
 
-// getEntry stores a new entry before its query runs, so an eviction during the query discards the result.
-func (c *AssignmentCache) getEntry(db *gorm.DB, captainID uuid.UUID, now time.Time) *assignmentEntry {
+func (c *AssignmentCache) get(db *gorm.DB, captainID uuid.UUID, now time.Time) (assignment, error) {
 	c.mutex.Lock()
-	defer c.mutex.Unlock()
 	entry := c.entries[captainID]
-	if entry == nil || !now.Before(entry.expiresAt) {
-		entry = &assignmentEntry{
+	if !now.Before(entry.expiresAt) {
+		// The entry is stored before its query runs, so an eviction during the query discards the result.
+		entry = assignmentEntry{
 			load:      sync.OnceValues(func() (assignment, error) { return loadAssignment(db, captainID) }),
 			expiresAt: now.Add(assignmentLifetime),
 		}
 		c.entries[captainID] = entry
 	}
-	return entry
+	c.mutex.Unlock()
+
+	current, err := entry.load()
+	if err != nil {
+		c.Evict(captainID)
+	}
+	return current, err
+}
+
+func (c *AssignmentCache) evictExpired(now time.Time) {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	maps.DeleteFunc(c.entries, func(_ uuid.UUID, entry assignmentEntry) bool { return !now.Before(entry.expiresAt) })
 }
 
 // InvalidateAssignment must follow each change to a captain's availability or active trip.
 func InvalidateAssignment(events *realtime.Batch, captainID uuid.UUID) {
 	events.Defer(func(bus *realtime.Bus) { bus.InvalidateUser(captainID) })
-}
-
-// EvictExpiredAssignments frees the entries of captains who have stopped sending pings.
-func (s *Service) EvictExpiredAssignments(context.Context) error {
-	now, cache := s.Clock.Now(), s.Assignments
-	cache.mutex.Lock()
-	defer cache.mutex.Unlock()
-	maps.DeleteFunc(cache.entries, func(_ uuid.UUID, entry *assignmentEntry) bool { return !now.Before(entry.expiresAt) })
-	return nil
 }
 
 func loadAssignment(db *gorm.DB, captainID uuid.UUID) (assignment, error) {

@@ -3,9 +3,7 @@ package tracking
 import (
 	"context"
 	"errors"
-	"maps"
 	"slices"
-	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,31 +17,6 @@ const (
 	flushInterval = 250 * time.Millisecond
 	flushTimeout  = 5 * time.Second
 )
-
-// pingBuffer holds each captain's newest ping since the last flush.
-type pingBuffer struct {
-	mutex sync.Mutex
-	pings map[uuid.UUID]model.LocationPing
-}
-
-func (b *pingBuffer) add(ping model.LocationPing) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	if b.pings == nil {
-		b.pings = map[uuid.UUID]model.LocationPing{}
-	}
-	if !ping.RecordedAt.Before(b.pings[ping.CaptainID].RecordedAt) {
-		b.pings[ping.CaptainID] = ping
-	}
-}
-
-func (b *pingBuffer) drain() []model.LocationPing {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	pings := slices.AppendSeq(make([]model.LocationPing, 0, len(b.pings)), maps.Values(b.pings))
-	clear(b.pings)
-	return pings
-}
 
 // RunFlusher stores the buffered pings periodically, and once more when ctx ends.
 func (s *Service) RunFlusher(ctx context.Context) {

@@ -27,10 +27,8 @@ func (s *Service) RecordPing(_ context.Context, captainID uuid.UUID, input apige
 		return err
 	}
 	now := s.Clock.Now()
-	entry := s.Assignments.getEntry(s.DB, captainID, now)
-	current, err := entry.load()
+	current, err := s.Assignments.get(s.DB, captainID, now)
 	if err != nil {
-		s.Assignments.Evict(captainID)
 		return fmt.Errorf("load assignment of captain %s: %w", captainID, err)
 	}
 	isOnTrip := current.TripID != uuid.Nil
@@ -42,12 +40,19 @@ func (s *Service) RecordPing(_ context.Context, captainID uuid.UUID, input apige
 		TripID: current.TripID, CaptainID: captainID, Lat: input.Lat, Lng: input.Lng, Heading: input.Heading,
 		RecordedAt: now.Add(-time.Duration(input.AgeMs) * time.Millisecond),
 	}
-	s.buffer.add(ping)
-	if isOnTrip && entry.advance(ping.RecordedAt) {
+	if isNewest := s.buffer.add(ping); isNewest && isOnTrip {
 		s.Events.Publish(current.PassengerID, realtime.Event{Type: "ping", Data: apigen.CaptainPosition{
 			TripID: ping.TripID, Lat: ping.Lat, Lng: ping.Lng, Heading: ping.Heading, RecordedAt: ping.RecordedAt,
 		}})
 	}
+	return nil
+}
+
+// EvictIdleCaptains frees the memory held for captains who have stopped sending pings.
+func (s *Service) EvictIdleCaptains(context.Context) error {
+	now := s.Clock.Now()
+	s.Assignments.evictExpired(now)
+	s.buffer.evictBefore(now.Add(-maxPingAgeMs * time.Millisecond))
 	return nil
 }
 
@@ -59,7 +64,7 @@ func validatePing(input apigen.PingInput) error {
 	if input.AgeMs < 0 || input.AgeMs > maxPingAgeMs {
 		return apperror.ErrInvalidInput.WithField("ageMs").WithRange(0, maxPingAgeMs)
 	}
-	if !geo.IsInPakistan(geo.Point{Lat: input.Lat, Lng: input.Lng}) {
+	if !geo.IsInPakistanBounds(geo.Point{Lat: input.Lat, Lng: input.Lng}) {
 		return geo.ErrOutsidePakistan
 	}
 	return nil
