@@ -1,12 +1,11 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/errorMessage';
 import { useStartCallMutation } from '../../api/reviewReports';
 import type { Schemas } from '../../api/types';
 import { useSupportActions } from '../../hooks/useSupportActions';
 import { Button } from '../Button';
-import { showToast } from '../Toast';
+import { showErrorToast } from '../Toast';
 import { getUserName } from './reviewLabels';
 
 type CallButtonProps = { reportId: string; user: Schemas['UserSummary'] };
@@ -18,10 +17,7 @@ export function CallButton({ reportId, user }: CallButtonProps) {
   const call = useStartCallMutation(reportId);
 
   function startCall() {
-    call.mutateAsync(user.id).then(
-      ({ phone }) => dialPhone(phone),
-      (error) => showToast(getErrorMessage(error), 'error'),
-    );
+    call.mutateAsync(user.id).then(({ phone }) => dialPhone(phone), showErrorToast);
   }
 
   return (

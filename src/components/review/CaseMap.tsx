@@ -38,8 +38,11 @@ export function CaseMap({ reviewCase }: { reviewCase: Schemas['ReviewCase'] }) {
           />
         )}
         {summary.position && (
-          <map.Marker position={summary.position} anchor="center">
-            <Pill tone="urgent" label={t('sos.button')} style={styles.sos} />
+          <map.Marker position={summary.position} anchor="bottom">
+            <View style={styles.sosMarker}>
+              <Pill tone="urgent" label={t('sos.button')} style={styles.sosLabel} />
+              <View style={styles.sosStem} />
+            </View>
           </map.Marker>
         )}
       </MapSurface>
@@ -55,5 +58,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  sos: { borderWidth: 2, borderColor: colors.card },
+  sosMarker: { alignItems: 'center' },
+  sosLabel: { borderWidth: 2, borderColor: colors.card },
+  // Lifts the label clear of the vehicle, which is usually at the same position.
+  sosStem: { width: 3, height: 18, marginTop: -2, backgroundColor: colors.danger },
 });

@@ -29,6 +29,8 @@ export function PartyCard({ summary: { report, author }, party }: PartyCardProps
   const [isAdjusting, setIsAdjusting] = useState(false);
   const { balance, lateCancellationCount } = party;
   const name = getUserName(party);
+  const isErased = party.isDeleted && !party.name;
+  const hasOtherReports = party.earlierReports.length > 0;
   const facts = [
     t(party.role === 'captain' ? 'review.party.captain' : 'review.party.passenger'),
     balance !== undefined && t('review.party.balance', { amount: formatMoney(balance) }),
@@ -49,7 +51,12 @@ export function PartyCard({ summary: { report, author }, party }: PartyCardProps
           subtitle={facts.filter(Boolean).join(' · ')}
           trailing={party.isDeleted && <Pill label={t('review.party.closed')} />}
         />
-        {!!party.name && (
+        {!hasOtherReports && (
+          <Text variant="secondary" color="textSecondary">
+            {t('review.party.noReports', { name: getShortUserName(party) })}
+          </Text>
+        )}
+        {!isErased && (
           <Row>
             <CallButton reportId={report.id} user={party} />
             {balance !== undefined && !party.isDeleted && (
@@ -64,7 +71,7 @@ export function PartyCard({ summary: { report, author }, party }: PartyCardProps
             )}
           </Row>
         )}
-        {!!party.name && (
+        {!isErased && (
           <SuspensionControl
             userId={party.id}
             name={name}
@@ -73,7 +80,7 @@ export function PartyCard({ summary: { report, author }, party }: PartyCardProps
           />
         )}
       </Card>
-      <EarlierReports party={party} />
+      {hasOtherReports && <EarlierReports party={party} />}
       <WalletAdjustmentDialog
         visible={isAdjusting}
         party={party}
@@ -88,13 +95,6 @@ function EarlierReports({ party }: { party: Schemas['ReviewParty'] }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
-  if (party.earlierReports.length === 0) {
-    return (
-      <Text variant="secondary" color="textSecondary">
-        {t('review.party.noReports', { name: getShortUserName(party) })}
-      </Text>
-    );
-  }
   return (
     <ListCard>
       {party.earlierReports.map(({ report, author }) => (

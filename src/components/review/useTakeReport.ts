@@ -1,7 +1,6 @@
-import { getErrorMessage } from '../../api/errorMessage';
 import { useTakeReportMutation } from '../../api/reviewReports';
 import type { Schemas } from '../../api/types';
-import { showToast } from '../Toast';
+import { showErrorToast } from '../Toast';
 
 /** A refusal is a toast, because it usually removes the card or button that was pressed. */
 export function useTakeReport(reportId: string) {
@@ -13,7 +12,7 @@ export function useTakeReport(reportId: string) {
       await mutateAsync(input);
       return true;
     } catch (error) {
-      showToast(getErrorMessage(error), 'error');
+      showErrorToast(error);
       return false;
     }
   }

@@ -45,6 +45,8 @@ export function SosShareCard({ tripId }: { tripId: string }) {
     await links.shareText(buildShareText(trip, position));
   }
 
+  // A missing fix is known late, when a new banner would move the buttons under her thumb.
+  const idleSubtitle = status === 'noFix' ? 'sos.position.noFix' : 'sos.share.message';
   const allowAction = {
     label: t('sos.position.allow'),
     onPress: () => permission.request().then(() => refreshPosition()),
@@ -57,12 +59,12 @@ export function SosShareCard({ tripId }: { tripId: string }) {
           icon={Share2}
           tone="success"
           title={t('sos.share.title')}
-          subtitle={t(isLocating ? 'sos.share.locating' : 'sos.share.message')}
+          subtitle={t(isLocating ? 'sos.share.locating' : idleSubtitle)}
           trailing={isLocating ? <ActivityIndicator color={colors.action} /> : undefined}
           onPress={isLocating ? undefined : sharePosition}
         />
       </ListCard>
-      {status && status !== 'found' && (
+      {(status === 'denied' || status === 'disabled') && (
         <Banner
           icon={MapPinOff}
           message={t(`sos.position.${status}`)}

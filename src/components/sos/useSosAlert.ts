@@ -4,6 +4,9 @@ import type { LocationAdapter } from '../../services/adapters';
 import { locatePhone } from '../../services/locate';
 import { useOutboxStore } from '../../store/outboxStore';
 
+/** A cold GPS can take minutes, and a late position still helps the reviewers. */
+const FIX_TIMEOUT_MS = 3 * 60_000;
+
 type SosAlert =
   | { status: 'idle' | 'queued' }
   | { status: 'sent'; reportId: string }
@@ -21,7 +24,7 @@ function clearEarlierResult(tripId: string) {
 export async function sendSosAlert(tripId: string, location: LocationAdapter) {
   clearEarlierResult(tripId);
   enqueueOutboxItem({ kind: 'sos', tripId, input: {} });
-  const result = await locatePhone(location);
+  const result = await locatePhone(location, FIX_TIMEOUT_MS);
   if (result.status === 'found') {
     const { lat, lng } = result.fix;
     enqueueOutboxItem({ kind: 'sos', tripId, input: { lat, lng } });

@@ -20,16 +20,16 @@ export const sos = {
   },
   share: {
     title: 'Share my location',
-    message: 'By text or WhatsApp, to someone you trust',
+    message: 'With someone you trust',
     locating: 'Finding your location…',
     help: 'I need help. I am on a Saheli ride.',
     vehicle: 'Vehicle: {{colour}} {{make}} {{model}}, plate {{plate}}',
     position: 'My location:',
   },
   position: {
-    denied: 'Saheli may not use your location. You can still alert us and share your trip.',
+    denied: 'Location is not allowed for Saheli. You can still alert us and share your trip.',
     disabled: 'Location is off on this phone. You can still alert us and share your trip.',
-    noFix: 'We cannot find your location. You can still alert us and share your trip.',
+    noFix: 'No location yet. Share the vehicle.',
     allow: 'Allow',
   },
 };
