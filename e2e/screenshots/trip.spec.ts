@@ -41,6 +41,7 @@ test('trip from pickup to rating', async ({ openTrip, press, capture, t }) => {
   await passenger.page.getByRole('radio', { name: t('common.stars', { count: 4 }) }).click();
   await passenger.page.getByRole('checkbox', { name: t('rating.tags.felt_safe') }).click();
   await capture(passenger, 'trip-rate');
+  await expect(captain.page.getByText(t('trip.summary.today'))).toBeVisible();
   await capture(captain, 'trip-captain-summary');
 });
 
