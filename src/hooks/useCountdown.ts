@@ -23,6 +23,15 @@ function subscribeToTicks(listener: () => void) {
   };
 }
 
+/** Without a deadline the result never changes, so no timer runs. */
+function getSubscriber(deadline: Deadline) {
+  return deadline === undefined ? subscribeToNothing : subscribeToTicks;
+}
+
+function subscribeToNothing() {
+  return () => {};
+}
+
 function getRemainingSeconds(deadline: Deadline): number {
   const remainingMs = deadline === undefined ? 0 : new Date(deadline).getTime() - getServerNow();
   return Math.max(0, Math.ceil(remainingMs / 1000));
@@ -30,15 +39,18 @@ function getRemainingSeconds(deadline: Deadline): number {
 
 /** Returns the whole seconds until `deadline`: 0 once it has passed, or if it is undefined. */
 export function useCountdown(deadline: Deadline): number {
-  return useSyncExternalStore(subscribeToTicks, () => getRemainingSeconds(deadline));
+  return useSyncExternalStore(getSubscriber(deadline), () => getRemainingSeconds(deadline));
 }
 
 /** Like `useCountdown(deadline) > 0`, but re-renders only when the result changes. */
 export function useIsBefore(deadline: Deadline): boolean {
-  return useSyncExternalStore(subscribeToTicks, () => getRemainingSeconds(deadline) > 0);
+  return useSyncExternalStore(getSubscriber(deadline), () => getRemainingSeconds(deadline) > 0);
 }
 
 /** Returns the server's time rounded down to `stepMs`, and re-renders at each step. */
 export function useServerTime(stepMs: number): number {
-  return useSyncExternalStore(subscribeToTicks, () => Math.floor(getServerNow() / stepMs) * stepMs);
+  return useSyncExternalStore(
+    getSubscriber(deadline),
+    () => Math.floor(getServerNow() / stepMs) * stepMs,
+  );
 }

@@ -1,18 +1,18 @@
 import type { ComponentType } from 'react';
 
-import { OffersScreen } from '../screens/passenger/OffersScreen';
 import { RoleChoiceScreen } from '../screens/auth/RoleChoiceScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { OffersScreen } from '../screens/passenger/OffersScreen';
 import { SuspendedScreen } from '../screens/support/SuspendedScreen';
 import { TripScreen } from '../screens/trip/TripScreen';
 import { TabNavigator } from './TabNavigator';
 import { useFlow, type Flow } from './useFlow';
 
-const FLOW_SCREENS: Partial<Record<Flow, ComponentType>> = {
-  offers: OffersScreen,
+const FLOW_SCREENS: Record<Flow, ComponentType> = {
   signIn: SignInScreen,
   roleChoice: RoleChoiceScreen,
   suspended: SuspendedScreen,
+  offers: OffersScreen,
   trip: TripScreen,
   tripOutcome: TripScreen,
   passenger: TabNavigator,
@@ -24,5 +24,5 @@ export function MainScreen() {
   const flow = useFlow();
   const FlowScreen = FLOW_SCREENS[flow];
 
-  return FlowScreen ? <FlowScreen key={flow} /> : null;
+  return <FlowScreen key={flow} />;
 }

@@ -5,7 +5,7 @@ import { createPersistedStore } from './createStore';
 /** A smaller difference is network jitter, and applying it would make countdowns stutter. */
 const MIN_CORRECTION_MS = 1000;
 
-export const useServerClockStore = createPersistedStore({
+const useServerClockStore = createPersistedStore({
   name: 'serverClock',
   version: 1,
   schema: z.object({ offsetMs: z.number() }),

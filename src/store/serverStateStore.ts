@@ -16,7 +16,7 @@ const tripShape = z.object({
 });
 
 /** The last known `/me/state`, which a restart without a network shows. */
-export const useServerStateStore = createPersistedStore({
+const useServerStateStore = createPersistedStore({
   name: 'serverState',
   version: 1,
   schema: z.object({

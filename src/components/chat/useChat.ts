@@ -15,7 +15,7 @@ import { formatTime } from '../../utils/dates';
 import { isTripEnded } from '../../utils/tripStatus';
 import type { MessageStatus } from '../MessageBubble';
 
-export type ChatEntry = {
+type ChatEntry = {
   id: string;
   body: string;
   isOwn: boolean;
