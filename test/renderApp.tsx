@@ -17,7 +17,7 @@ import { fakeApi, handleFakeRequest } from './fakeApi';
 import { fakeSocket, FakeWebSocket } from './fakeSocket';
 import { buildState } from './fixtures';
 
-export const API_URL = 'http://api.test';
+const API_URL = 'http://api.test';
 export const SESSION_TOKEN = 'test-token';
 
 type Route = {
