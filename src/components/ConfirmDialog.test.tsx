@@ -1,6 +1,7 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent, within } from '@testing-library/react-native';
 
 import { confirmAction, ConfirmDialogHost } from './ConfirmDialog';
+import { ModalSheet } from './ModalSheet';
 
 function askQuestion() {
   const onAnswer = jest.fn();
@@ -29,4 +30,22 @@ it('declines a question that another one replaces', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
   expect(onFirstAnswer).toHaveBeenCalledWith(false);
+});
+
+it('shows a question once, inside an open modal sheet', () => {
+  const renderRoot = (isSheetVisible: boolean) => (
+    <>
+      <ModalSheet visible={isSheetVisible} title="Emergency" onClose={jest.fn()}>
+        {null}
+      </ModalSheet>
+      <ConfirmDialogHost />
+    </>
+  );
+  render(renderRoot(false));
+  screen.rerender(renderRoot(true));
+
+  askQuestion();
+
+  expect(screen.getAllByText('Sign out?')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(ModalSheet)).getByText('Sign out?')).toBeOnTheScreen();
 });

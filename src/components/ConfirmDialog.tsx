@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
@@ -17,7 +17,9 @@ type ConfirmOptions = {
 
 type Confirmation = ConfirmOptions & { resolve: (isConfirmed: boolean) => void };
 
-const useConfirmationStore = create<{ current?: Confirmation }>(() => ({}));
+const useConfirmationStore = create<{ current?: Confirmation; hostIds: string[] }>(() => ({
+  hostIds: [],
+}));
 
 function settleConfirmation(isConfirmed: boolean) {
   useConfirmationStore.getState().current?.resolve(isConfirmed);
@@ -32,12 +34,30 @@ export function confirmAction(options: ConfirmOptions): Promise<boolean> {
   );
 }
 
-/** Shows the questions of `confirmAction`. Render it once, at the root. */
+/** Returns a function that unregisters the host, and declines a question if no host remains. */
+function registerHost(hostId: string) {
+  useConfirmationStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () => {
+    const hostIds = useConfirmationStore.getState().hostIds.filter((id) => id !== hostId);
+    useConfirmationStore.setState({ hostIds });
+    if (hostIds.length === 0) {
+      settleConfirmation(false);
+    }
+  };
+}
+
+/**
+ * Shows the questions of `confirmAction`. iOS presents a second modal only from inside the first,
+ * so the root and each open modal sheet have a host, and the latest one shows the question.
+ */
 export function ConfirmDialogHost() {
   const { t } = useTranslation();
-  const confirmation = useConfirmationStore((state) => state.current);
+  const hostId = useId();
+  const confirmation = useConfirmationStore(({ current, hostIds }) =>
+    hostIds.at(-1) === hostId ? current : undefined,
+  );
 
-  useEffect(() => () => settleConfirmation(false), []);
+  useEffect(() => registerHost(hostId), [hostId]);
 
   if (!confirmation) {
     return null;

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmDialogHost } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Sheet } from './Sheet';
@@ -37,6 +38,7 @@ export function ModalSheet({
         />
         {children}
       </Sheet>
+      {visible && <ConfirmDialogHost />}
     </Overlay>
   );
 }

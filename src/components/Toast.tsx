@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { getErrorMessage } from '../api/errorMessage';
-import { shadows, spacing } from '../themes';
+import { shadows, sizes, spacing } from '../themes';
 import { Banner } from './Banner';
 
 const VISIBILITY_TIME_MS = 5000;
+/** A toast appears below the header, so that it hides neither Back nor SOS. */
+const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.md;
 
 const toastConfig = {
   success: ({ text1 }) =>
@@ -36,12 +38,12 @@ export function ToastHost() {
   return (
     <Toast
       config={toastConfig}
-      topOffset={insets.top + spacing.md}
+      topOffset={insets.top + HEADER_HEIGHT}
       visibilityTime={VISIBILITY_TIME_MS}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '90%', boxShadow: shadows.floating },
+  toast: { width: '90%', boxShadow: shadows.floating, pointerEvents: 'none' },
 });

@@ -10,7 +10,7 @@ import { usePlatform } from '../services/PlatformContext';
 import { formatPhone, formatTripReference } from '../utils/format';
 
 /** What a WhatsApp draft refers to. */
-export type SupportSubject = { tripId: string } | { reportReference: string };
+type SupportSubject = { tripId: string } | { reportReference: string };
 
 /** Calls and WhatsApp messages. If the phone cannot open a link, a dialog shows the number. */
 export function useSupportActions() {

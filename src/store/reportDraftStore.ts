@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Schemas } from '../api/types';
 import { createPersistedStore, matchShape } from './createStore';
 
-export type ReportDraft = Partial<Omit<Schemas['ReportInput'], 'id'>>;
+type ReportDraft = Partial<Omit<Schemas['ReportInput'], 'id'>>;
 
 /** Text for support that has not been submitted yet. */
 export const useReportDraftStore = createPersistedStore({

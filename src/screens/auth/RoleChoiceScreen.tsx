@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { setServerError } from '../../api/errorMessage';
@@ -18,7 +17,6 @@ import { Text } from '../../components/Text';
 import { useSignOut } from '../../hooks/useSignOut';
 import { setOnboardingRequested } from '../../navigation/useOnboardingRedirect';
 import { useUser } from '../../store/serverStateStore';
-import { spacing } from '../../themes';
 import type { TranslationKey } from '../../translations';
 import { nameSchema } from '../../utils/typedInput';
 
@@ -80,17 +78,9 @@ export function RoleChoiceScreen() {
         </>
       }
     >
-      <View style={styles.heading}>
-        <Text role="heading" variant="screenTitle">
-          {t('auth.role.title')}
-        </Text>
-        <Text color="textSecondary">{t('auth.role.subtitle')}</Text>
-      </View>
-      <Controller
-        control={form.control}
-        name="activeRole"
-        render={({ field }) => <RoleOptions value={field.value} onChange={field.onChange} />}
-      />
+      <Text role="heading" variant="screenTitle">
+        {t('auth.role.title')}
+      </Text>
       <FormTextField
         control={form.control}
         name="name"
@@ -99,10 +89,12 @@ export function RoleChoiceScreen() {
         autoComplete="name"
         autoCapitalize="words"
       />
+      <Text variant="label">{t('auth.role.subtitle')}</Text>
+      <Controller
+        control={form.control}
+        name="activeRole"
+        render={({ field }) => <RoleOptions value={field.value} onChange={field.onChange} />}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, marginBottom: spacing.xs },
-});
