@@ -18,9 +18,9 @@ async function submitAs(role: RegExp, name: string) {
 }
 
 it.each([
-  { input: /Passenger/, expected: 'passenger' },
-  { input: /Captain/, expected: 'captain' },
-])('registers her as a $expected', async ({ input, expected }) => {
+  { input: /Passenger/, expected: 'passenger', nextScreenText: 'Where to?' },
+  { input: /Captain/, expected: 'captain', nextScreenText: 'Drive with Saheli' },
+])('registers her as a $expected', async ({ input, expected, nextScreenText }) => {
   fakeApi.on('patch', '/me', ({ body }) => {
     fakeApi.updateState({ user: buildUser({ ...body, roles: [body.activeRole] }) });
     return fakeApi.state.user;
@@ -29,7 +29,7 @@ it.each([
 
   await submitAs(input, ' عائشہ خان ');
 
-  expect(await screen.findByRole('tab', { name: 'Help' })).toBeOnTheScreen();
+  expect(await screen.findByText(nextScreenText)).toBeOnTheScreen();
   expect(fakeApi.getRequests('patch', '/me')[0].body).toEqual({
     activeRole: expected,
     name: 'عائشہ خان',
