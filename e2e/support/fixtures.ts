@@ -32,7 +32,7 @@ type AppFixtures = {
   /** Looks up the app's text in the `language` option. */
   t: TFunction;
   /** Saves a screenshot of `app` as build/screenshots/<language>-<width>/<name>.png. */
-  capture: (app: PreviewApp, name: string) => Promise<void>;
+  capture: (app: Pick<PreviewApp, 'page'>, name: string) => Promise<void>;
 };
 
 export const test = base.extend<AppOptions & AppFixtures>({

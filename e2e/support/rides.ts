@@ -46,6 +46,11 @@ export async function sendOffer(
   return captain.post<Schemas['Offer']>(`/requests/${request.id}/offers`, { price });
 }
 
+/** Shares a trip and returns the address of its live page. */
+export async function shareTrip(participant: ApiClient, trip: Schemas['Trip']) {
+  return (await participant.post<Schemas['ShareLink']>(`/trips/${trip.id}/share`)).url;
+}
+
 /** Books a ride, matches it with `captain` and advances the trip to `status`. */
 export async function createTrip(
   passenger: ApiClient,

@@ -12,29 +12,22 @@ import (
 // Batch collects the events of a transaction, which are published in order
 // after it commits. The zero value is empty.
 type Batch struct {
-	steps []func(*Bus, Notifier)
+	steps []func(Transactor)
 }
 
 // Add queues event for a user id or for Reviewers.
 func (b *Batch) Add(recipientID uuid.UUID, event Event) {
-	b.Defer(func(bus *Bus) { bus.Publish(recipientID, event) })
+	b.steps = append(b.steps, func(t Transactor) { t.Bus.Publish(recipientID, event) })
 }
 
 // Notify queues a notification.
 func (b *Batch) Notify(recipientID uuid.UUID, notification apigen.Notification) {
-	b.steps = append(b.steps, func(_ *Bus, notifier Notifier) { notifier.Notify(recipientID, notification) })
+	b.steps = append(b.steps, func(t Transactor) { t.Notifier.Notify(recipientID, notification) })
 }
 
-// Defer queues a function that publishes on the bus.
-func (b *Batch) Defer(publish func(*Bus)) {
-	b.steps = append(b.steps, func(bus *Bus, _ Notifier) { publish(bus) })
-}
-
-// Publish sends everything that was queued.
-func (b *Batch) Publish(bus *Bus, notifier Notifier) {
-	for _, step := range b.steps {
-		step(bus, notifier)
-	}
+// InvalidateUser queues the eviction of userID from the UserCache of every instance.
+func (b *Batch) InvalidateUser(userID uuid.UUID) {
+	b.steps = append(b.steps, func(t Transactor) { t.Bus.send(envelope{RecipientID: userID, IsInvalidation: true}) })
 }
 
 // Transactor runs transactions that announce their changes.
@@ -50,6 +43,8 @@ func (t Transactor) Run(ctx context.Context, change func(tx *gorm.DB, events *Ba
 	if err := t.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return change(tx, &events) }); err != nil {
 		return err
 	}
-	events.Publish(t.Bus, t.Notifier)
+	for _, step := range events.steps {
+		step(t)
+	}
 	return nil
 }

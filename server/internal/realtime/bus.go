@@ -71,11 +71,6 @@ func (b *Bus) CloseSession(userID, sessionID uuid.UUID) {
 	b.send(envelope{RecipientID: userID, RevokedSessionID: sessionID})
 }
 
-// InvalidateUser evicts userID from the UserCache of every instance.
-func (b *Bus) InvalidateUser(userID uuid.UUID) {
-	b.send(envelope{RecipientID: userID, IsInvalidation: true})
-}
-
 func (b *Bus) deliver(message envelope) {
 	if message.IsInvalidation {
 		b.cache.Evict(message.RecipientID)

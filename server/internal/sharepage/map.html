@@ -5,12 +5,12 @@
     <path class="grid" d="M0 13h26M13 0v26" />
   </pattern>
   <rect width="390" height="390" fill="url(#grid)" />
+  <path class="leg" d="{{.OtherLeg}}" />
+  {{with .NextLeg}}<path class="leg next" d="{{.}}" />{{end}}
   {{range .Areas -}}
   <rect class="area" x="{{.Box.Min.X}}" y="{{.Box.Min.Y}}" width="{{.Box.Dx}}" height="{{.Box.Dy}}" rx="9" />
   <text class="area-name" x="{{.Center.X}}" y="{{.Center.Y}}">{{.Text}}</text>
   {{end -}}
-  <path class="leg" d="{{.OtherLeg}}" />
-  {{with .NextLeg}}<path class="leg next" d="{{.}}" />{{end}}
   <g class="pickup" transform="translate({{.Pickup.X}} {{.Pickup.Y}})">
     <circle class="halo" r="19" />
     <circle class="pin" r="8" />

@@ -80,7 +80,7 @@ func (c *AssignmentCache) evictExpired(now time.Time) {
 
 // InvalidateAssignment must follow each change to a captain's availability or active trip.
 func InvalidateAssignment(events *realtime.Batch, captainID uuid.UUID) {
-	events.Defer(func(bus *realtime.Bus) { bus.InvalidateUser(captainID) })
+	events.InvalidateUser(captainID)
 }
 
 func loadAssignment(db *gorm.DB, captainID uuid.UUID) (assignment, error) {
