@@ -45,6 +45,7 @@ test('ledger and performance', async ({ openApp, openApi, server, t, capture }) 
   const captain = await openApi(TEST_LOGINS.captain);
   const passenger = await openApi(TEST_LOGINS.passenger);
   const reviewer = await openApi(TEST_LOGINS.reviewer);
+  await server.queryDatabase('DELETE FROM bonuses');
   await createBonus(reviewer);
   await createBonus(reviewer, { title: 'Welcome bonus', targetTrips: 8, reward: 500 });
   for (const daysAgo of [5, 4, 4, 3, 2, 2, 1, 0]) {
@@ -76,7 +77,9 @@ test('ledger and performance', async ({ openApp, openApi, server, t, capture }) 
 });
 
 test('empty, loading and error states', async ({ openApp, server, t, capture }) => {
-  await server.queryDatabase('TRUNCATE wallet_transactions, wallets, bonuses');
+  await server.queryDatabase(
+    'DELETE FROM wallet_transactions; DELETE FROM wallets; DELETE FROM bonuses',
+  );
   const app = await openApp({ phone: TEST_LOGINS.secondCaptain });
   const { page } = app;
   await pressTab(page, t('shell.tabs.Wallet'));
@@ -96,7 +99,7 @@ test('empty, loading and error states', async ({ openApp, server, t, capture }) 
 });
 
 test('bonus rules', async ({ openApp, openApi, server, t, capture }) => {
-  await server.queryDatabase('TRUNCATE bonuses CASCADE');
+  await server.queryDatabase('DELETE FROM bonuses');
   const app = await openApp({ phone: TEST_LOGINS.reviewer });
   const { page } = app;
   await pressTab(page, t('shell.tabs.Bonuses'));

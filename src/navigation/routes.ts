@@ -64,7 +64,8 @@ export type RootParamList = {
   TripHistory: undefined;
   TripDetail: { tripId: string };
   HelpCenter: undefined;
-  ReportForm: { tripId?: string; category?: Schemas['ReportCategory'] } | undefined;
+  ReportForm:
+    { tripId?: string; category?: Schemas['ReportCategory']; description?: string } | undefined;
   ReportSent: { reportId: string };
   MyReports: undefined;
   ReportThread: { reportId: string };

@@ -12,7 +12,7 @@ const uniqueViolationCode = "23505"
 
 // Row locks. NO KEY UPDATE does not block the foreign-key checks of other
 // transactions. Every transaction takes its locks in this order: users (by id),
-// ride request, offers, trip, wallet, report.
+// ride request, offers, trip, bonus rules, wallet, report.
 var (
 	ForUpdate           = clause.Locking{Strength: "NO KEY UPDATE"}
 	ForUpdateSkipLocked = clause.Locking{Strength: "NO KEY UPDATE", Options: clause.LockingOptionsSkipLocked}

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
-	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -30,12 +29,10 @@ type Service struct {
 	Charges   ChargeQueue
 }
 
-// ListProviders returns the names of the configured providers, JazzCash first.
+// ListProviders returns the names of the configured providers.
 func (s *Service) ListProviders() []apigen.WalletProvider {
-	names := slices.AppendSeq([]apigen.WalletProvider{}, maps.Keys(s.Providers))
-	slices.Sort(names)
-	slices.Reverse(names)
-	return names
+	names := []apigen.WalletProvider{apigen.WalletProviderJazzcash, apigen.WalletProviderEasypaisa}
+	return slices.DeleteFunc(names, func(name apigen.WalletProvider) bool { return s.Providers[name] == nil })
 }
 
 // ListTransactions returns one page of a captain's ledger, newest first.

@@ -18,7 +18,7 @@ import { EarningsChart } from './EarningsChart';
 
 type EarningsCardProps = {
   weeksAgo: number;
-  /** Undefined until the week has loaded. The week buttons work without it. */
+  /** Undefined until the week has loaded. An earlier week keeps its buttons without it. */
   performance: Schemas['Performance'] | undefined;
   isLoading: boolean;
   onChangeWeek: (weeksAgo: number) => void;
@@ -41,6 +41,9 @@ export function EarningsCard({
   const selectedDay = performance?.days.find(({ date }) => date === selectedDate);
   const totals = selectedDay ?? performance;
 
+  if (!performance && !isLoading && weeksAgo === 0) {
+    return null;
+  }
   return (
     <Card>
       <Row style={styles.header}>

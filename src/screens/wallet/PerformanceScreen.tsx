@@ -42,15 +42,18 @@ export function PerformanceScreen() {
             {performance.bonuses.map((bonus) => (
               <BonusProgressCard key={bonus.id} bonus={bonus} />
             ))}
-            <ListCard>
-              {performance.bonuses.length === 0 && (
+            {performance.bonuses.length === 0 && (
+              <ListCard>
+                {' '}
                 <ListRow
                   icon={Gift}
                   tone="accent"
                   title={t('performance.bonus.none')}
                   subtitle={t('performance.bonus.noneDetail')}
                 />
-              )}
+              </ListCard>
+            )}
+            <ListCard>
               <ListRow
                 icon={Route}
                 tone="success"

@@ -128,11 +128,23 @@ it('retries a failed top-up with her details and a new id', async () => {
 
   await pressButton('Try again');
   await screen.findByLabelText('Amount');
+  fakeApi.on('get', '/wallet/transactions/{id}', buildTopup());
   await submitForm();
 
+  await screen.findByText(WAITING);
   const [firstAttempt, secondAttempt] = getSentTopups();
   expect(secondAttempt?.cnicLast6).toBe('345678');
   expect(secondAttempt?.id).not.toBe(firstAttempt?.id);
+});
+
+it('puts the reference of a failed top-up in her report', async () => {
+  await startTopup();
+  await announceOutcome({ status: 'failed', failure: 'amount_mismatch' });
+  await screen.findByText('Amount does not match');
+
+  await pressButton('Report a problem');
+
+  expect(await screen.findByDisplayValue(/Rs 1,000.*TQ4ZK7M2XW5BHN3RD6FA/)).toBeOnTheScreen();
 });
 
 it('never writes the CNIC digits to storage', async () => {

@@ -9,6 +9,7 @@ import { TopupReceipt } from '../../components/wallet/TopupReceipt';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePlatform } from '../../services/PlatformContext';
+import { formatMoney } from '../../utils/format';
 
 type TopupStatus = WalletTransaction['status'];
 
@@ -21,7 +22,7 @@ export function TopupStatusScreen({ route }: ScreenProps<'TopupStatus'>) {
   return (
     <Screen
       title={t('wallet.types.topup')}
-      footer={status && <TopupActions status={status} />}
+      footer={topupQuery.data && <TopupActions topup={topupQuery.data} />}
       onRefresh={topupQuery.refetch}
     >
       <QueryView query={topupQuery}>{(topup) => <TopupReceipt topup={topup} />}</QueryView>
@@ -43,18 +44,22 @@ function useOutcomeFeedback(status: TopupStatus | undefined) {
   }, [device, status]);
 }
 
-function TopupActions({ status }: { status: TopupStatus }) {
+function TopupActions({ topup: { status, amount, providerRef } }: { topup: WalletTransaction }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
   if (status === 'failed') {
+    const description = t('wallet.receipt.reportDraft', {
+      amount: formatMoney(amount),
+      reference: providerRef,
+    });
     return (
       <>
         <Button label={t('common.retry')} onPress={() => navigation.replace('Topup')} />
         <Button
           variant="text"
           label={t('wallet.receipt.report')}
-          onPress={() => navigation.navigate('ReportForm', { category: 'wallet' })}
+          onPress={() => navigation.navigate('ReportForm', { category: 'wallet', description })}
         />
       </>
     );

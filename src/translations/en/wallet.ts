@@ -42,11 +42,13 @@ export const wallet = {
     balance: 'Balance now',
     leave: 'Check later',
     report: 'Report a problem',
+    reportDraft: 'My top-up of {{amount}} failed. Its reference is {{reference}}.',
   },
   failures: {
     insufficient_funds: {
       title: 'Not enough balance',
-      message: 'Add money to your {{provider}} account, or try a smaller amount.',
+      message:
+        'Your {{provider}} account has less than this. Add money to it, or try a smaller amount.',
     },
     account_not_found: {
       title: 'Account not found',
@@ -73,7 +75,7 @@ export const wallet = {
     amount_mismatch: {
       title: 'Amount does not match',
       message:
-        '{{provider}} reported a different amount. Report it with the reference below, and we will add what you paid.',
+        '{{provider}} reported a different amount. Report it to us, and we will add what you paid.',
     },
     provider_error: {
       title: 'Did not go through',

@@ -44,6 +44,8 @@ export const wallet: typeof english = {
     balance: 'موجودہ بیلنس',
     leave: 'بعد میں دیکھیں',
     report: 'مسئلہ بتائیں',
+    reportDraft:
+      'میرا {{amount, ltr}} کا ٹاپ اپ ناکام ہو گیا۔ اس کا حوالہ نمبر {{reference, ltr}} ہے۔',
   },
   failures: {
     insufficient_funds: {
@@ -74,7 +76,7 @@ export const wallet: typeof english = {
     amount_mismatch: {
       title: 'رقم میں فرق ہے',
       message:
-        '{{provider}} نے مختلف رقم بتائی ہے۔ نیچے دیے حوالہ نمبر کے ساتھ ہمیں بتائیں، ہم آپ کی ادا کی ہوئی رقم شامل کر دیں گے۔',
+        '{{provider}} نے مختلف رقم بتائی ہے۔ ہمیں بتائیں، ہم آپ کی ادا کی ہوئی رقم شامل کر دیں گے۔',
     },
     provider_error: {
       title: 'ادائیگی نہیں ہو سکی',
