@@ -46,6 +46,7 @@ export function EarningsChart({ days, selectedDate, onSelect }: EarningsChartPro
               variant="caption"
               color={isHighlighted ? 'text' : 'textSecondary'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               centered
             >
               {formatWeekday(date, 'short')}
