@@ -38,6 +38,8 @@ for (const { title, language, isMapAvailable } of RIDES) {
 
       await test.step('the passenger books, and accepts a counter offer', async () => {
         await captain.page.getByRole('switch', { name: t('captain.toggle.label') }).click();
+        await expect(passenger.page.getByRole('button', { name: 'Campus' })).toBeVisible();
+        await expect(passenger.page.getByText(t('booking.home.locating'))).toBeHidden();
         await clickButton(passenger.page, 'Campus');
         await clickButton(passenger.page, t('booking.fare.book', { amount: 'Rs 460' }));
         await press(captain, 'captain.offer.otherTitle');

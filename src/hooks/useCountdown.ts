@@ -49,8 +49,5 @@ export function useIsBefore(deadline: Deadline): boolean {
 
 /** Returns the server's time rounded down to `stepMs`, and re-renders at each step. */
 export function useServerTime(stepMs: number): number {
-  return useSyncExternalStore(
-    getSubscriber(deadline),
-    () => Math.floor(getServerNow() / stepMs) * stepMs,
-  );
+  return useSyncExternalStore(subscribeToTicks, () => Math.floor(getServerNow() / stepMs) * stepMs);
 }

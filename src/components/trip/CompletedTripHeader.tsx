@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Trip } from '../../api/types';
 import { colors, radius, spacing } from '../../themes';
+import { i18n } from '../../translations';
 import { formatDistance, formatDuration } from '../../utils/format';
 import { Money } from '../Money';
 import { Outcome } from '../Outcome';
@@ -16,9 +17,11 @@ type CompletedTripHeaderProps = { trip: Trip; title: string; amountLabel: string
 function describeTrip({ dropoff, distanceM, durationS, startedAt, endedAt }: Trip): string {
   const elapsedS =
     startedAt && endedAt ? (Date.parse(endedAt) - Date.parse(startedAt)) / 1000 : durationS;
-  return [getAddressLabel(dropoff), formatDistance(distanceM), formatDuration(elapsedS)].join(
-    ' · ',
-  );
+  return i18n.t('trip.overview', {
+    place: getAddressLabel(dropoff),
+    distance: formatDistance(distanceM),
+    duration: formatDuration(elapsedS),
+  });
 }
 
 export function CompletedTripHeader({

@@ -10,21 +10,27 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { useNoShowWait } from './useNoShowWait';
 
-export function NoShowNotice({ trip, onReport }: { trip: Trip; onReport: () => void }) {
+export function NoShowBanner({ trip, onReport }: { trip: Trip; onReport: () => void }) {
+  const { t } = useTranslation();
+
+  if (useNoShowWait(trip) !== 0) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={Clock}
+      message={t('trip.noShow.available')}
+      action={{ label: t('trip.noShow.action'), onPress: onReport }}
+    />
+  );
+}
+
+export function NoShowCountdown({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const remainingS = useNoShowWait(trip);
 
-  if (remainingS === undefined) {
+  if (!remainingS) {
     return null;
-  }
-  if (remainingS === 0) {
-    return (
-      <Banner
-        icon={Clock}
-        message={t('trip.noShow.available')}
-        action={{ label: t('trip.noShow.action'), onPress: onReport }}
-      />
-    );
   }
   return (
     <Row>

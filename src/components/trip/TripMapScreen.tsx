@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '../../api/types';
@@ -14,7 +14,9 @@ import { MapScreen } from '../map/MapScreen';
 import { VehicleMarker } from '../map/VehicleMarker';
 import { useIsPositionStale } from './useTripProgress';
 
-type TripMapScreenProps = { trip: Trip; header: ReactNode; footer: ReactNode; children: ReactNode };
+type TripMapScreenProps = Omit<ComponentProps<typeof MapScreen>, 'focus' | 'markers'> & {
+  trip: Trip;
+};
 
 /** The map of an active trip, framing the captain and her next stop above the sheet. */
 export function TripMapScreen({ trip, ...screenProps }: TripMapScreenProps) {

@@ -1,4 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +13,8 @@ import { FieldError } from '../../components/FieldError';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import {
-  CANCEL_REASONS,
-  isSafetyReason,
-  type CancelReason,
-} from '../../components/trip/cancelReasons';
+import { Text } from '../../components/Text';
+import { CANCEL_REASONS, type CancelReason } from '../../components/trip/cancelReasons';
 import { useNoShowWait } from '../../components/trip/useNoShowWait';
 import { useFollowedTrip } from '../../hooks/useFollowedTrip';
 import type { ScreenProps } from '../../navigation/routes';
@@ -55,9 +51,6 @@ function CancelForm({ trip, initialReason }: { trip: Trip; initialReason?: Cance
   );
   const footer = (
     <>
-      {isSafetyReason(reason) && (
-        <Banner tone="success" icon={ShieldCheck} message={t('trip.cancel.safetyNotice')} />
-      )}
       <FieldError message={cancelTrip.error ? getErrorMessage(cancelTrip.error) : undefined} />
       <Button
         variant="danger"
@@ -75,11 +68,14 @@ function CancelForm({ trip, initialReason }: { trip: Trip; initialReason?: Cance
       banner={<OfflineBanner fullWidth message={t('trip.cancel.offline')} />}
       footer={footer}
     >
-      <Banner tone="neutral" icon={Info} message={t(`trip.cancel.${phase}.${role}`)} />
+      <Text variant="secondary" color="textSecondary">
+        {t(`trip.cancel.${phase}.${role}`)}
+      </Text>
       <SectionLabel label={t('trip.cancel.reasonLabel')} />
       <ListCard>{ordinary.map(renderReason)}</ListCard>
       <SectionLabel label={t('trip.cancel.safetyLabel')} />
       <ListCard>{safety.map(renderReason)}</ListCard>
+      <Banner tone="success" icon={ShieldCheck} message={t('trip.cancel.safetyNotice')} />
     </Screen>
   );
 }

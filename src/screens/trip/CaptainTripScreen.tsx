@@ -2,7 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -11,7 +11,7 @@ import { getAddressLabel } from '../../components/rides/tripLabels';
 import { Row } from '../../components/Row';
 import { SosButton } from '../../components/sos/SosButton';
 import { showToast } from '../../components/Toast';
-import { NoShowNotice } from '../../components/trip/NoShowNotice';
+import { NoShowBanner, NoShowCountdown } from '../../components/trip/NoShowNotice';
 import { PassengerCard } from '../../components/trip/PassengerCard';
 import { StageButton } from '../../components/trip/StageButton';
 import { StageSyncBanner } from '../../components/trip/StageSyncBanner';
@@ -25,11 +25,15 @@ import { shadows } from '../../themes';
 import { getNextStop, type ActiveTrip } from '../../utils/tripStatus';
 import { useOwnPosition } from './useOwnPosition';
 
+/** Below this height the cancel button scrolls with the sheet, which leaves room for the map. */
+const MIN_TALL_WINDOW_HEIGHT = 720;
+
 export function CaptainTripScreen({ trip }: { trip: ActiveTrip }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { device, links, location } = usePlatform();
   const permission = usePermission(location);
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const stop = getNextStop(trip);
 
   useOwnPosition(trip.id, permission.status === 'granted');
@@ -54,6 +58,10 @@ export function CaptainTripScreen({ trip }: { trip: ActiveTrip }) {
         <SosButton tripId={trip.id} />
       </Row>
       <StageSyncBanner trip={trip} />
+      <NoShowBanner
+        trip={trip}
+        onReport={() => navigation.navigate('CancelTrip', { reason: 'no_show' })}
+      />
       {permission.status && permission.status !== 'granted' && (
         <Banner
           tone="failed"
@@ -64,19 +72,22 @@ export function CaptainTripScreen({ trip }: { trip: ActiveTrip }) {
       )}
     </>
   );
+  const cancelButton = (
+    <Button
+      variant="dangerText"
+      label={t(trip.status === 'on_trip' ? 'trip.cancel.endEarly' : 'trip.cancel.action')}
+      onPress={() => navigation.navigate('CancelTrip')}
+    />
+  );
   const footer = (
     <>
       <StageButton trip={trip} />
-      <Button
-        variant="dangerText"
-        label={t(trip.status === 'on_trip' ? 'trip.cancel.endEarly' : 'trip.cancel.action')}
-        onPress={() => navigation.navigate('CancelTrip')}
-      />
+      {!isShortWindow && cancelButton}
     </>
   );
 
   return (
-    <TripMapScreen trip={trip} header={header} footer={footer}>
+    <TripMapScreen trip={trip} header={header} footer={footer} maxHeightRatio={0.57}>
       <TripHeader
         trip={trip}
         title={t(`trip.stages.${trip.status}`)}
@@ -86,10 +97,8 @@ export function CaptainTripScreen({ trip }: { trip: ActiveTrip }) {
         trip={trip}
         onOpenChat={() => navigation.navigate('Chat', { tripId: trip.id })}
       />
-      <NoShowNotice
-        trip={trip}
-        onReport={() => navigation.navigate('CancelTrip', { reason: 'no_show' })}
-      />
+      <NoShowCountdown trip={trip} />
+      {isShortWindow && cancelButton}
     </TripMapScreen>
   );
 }

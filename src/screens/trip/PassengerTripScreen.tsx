@@ -34,24 +34,9 @@ export function PassengerTripScreen({ trip }: { trip: ActiveTrip }) {
       <SignalBanner trip={trip} />
     </>
   );
-  const footer = (
-    <Row>
-      <Icon icon={Banknote} color="textSecondary" />
-      <Money amount={trip.fare} />
-      <Text variant="secondary" color="textSecondary" style={styles.cash}>
-        {t('trip.passenger.cash')}
-      </Text>
-      <Button
-        variant="dangerText"
-        label={t(trip.status === 'on_trip' ? 'trip.cancel.endEarly' : 'trip.cancel.action')}
-        onPress={() => navigation.navigate('CancelTrip')}
-        style={styles.cancel}
-      />
-    </Row>
-  );
 
   return (
-    <TripMapScreen trip={trip} header={header} footer={footer}>
+    <TripMapScreen trip={trip} header={header} maxHeightRatio={0.6}>
       <TripHeader
         trip={trip}
         title={t(`trip.passenger.${trip.status}.title`, names)}
@@ -62,6 +47,19 @@ export function PassengerTripScreen({ trip }: { trip: ActiveTrip }) {
         trip={trip}
         onOpenChat={() => navigation.navigate('Chat', { tripId: trip.id })}
       />
+      <Row>
+        <Icon icon={Banknote} color="textSecondary" />
+        <Money amount={trip.fare} />
+        <Text variant="secondary" color="textSecondary" style={styles.cash}>
+          {t('trip.passenger.cash')}
+        </Text>
+        <Button
+          variant="dangerText"
+          label={t(trip.status === 'on_trip' ? 'trip.cancel.endEarly' : 'trip.cancel.action')}
+          onPress={() => navigation.navigate('CancelTrip')}
+          style={styles.cancel}
+        />
+      </Row>
     </TripMapScreen>
   );
 }

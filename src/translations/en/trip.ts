@@ -8,6 +8,7 @@ export const trip = {
   },
   vehicle: '{{colour}} {{make}} {{model}}',
   eta: 'About {{duration}} away',
+  overview: '{{place}} · {{distance}} · {{duration}}',
   etaUnit: 'min',
   code: 'Trip code {{digits}}',
   livePosition: 'Captain’s position',
@@ -100,7 +101,7 @@ export const trip = {
   },
   noShow: {
     waiting: 'You can report a no-show in',
-    available: 'You have waited long enough. A no-show does not count against you.',
+    available: 'A no-show does not count against you.',
     action: 'Report no-show',
   },
   sync: {
@@ -126,7 +127,7 @@ export const trip = {
     endEarly: 'End trip early',
     reasonLabel: 'Tell us why',
     safetyLabel: 'Safety',
-    safetyNotice: 'Only our safety team sees this reason. You will not be matched with her again.',
+    safetyNotice: 'Only our team sees a safety reason, and you will not be matched with her again.',
     offline: 'You are offline. Cancelling needs the internet.',
     beforeStart: {
       title: 'Cancel this ride?',

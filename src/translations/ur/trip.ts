@@ -10,6 +10,7 @@ export const trip: typeof english = {
   },
   vehicle: '{{colour}} {{make}} {{model}}',
   eta: 'تقریباً {{duration}} دور',
+  overview: '\u2068{{place}}\u2069 · {{distance}} · {{duration}}',
   etaUnit: 'منٹ',
   code: 'سفر کا کوڈ {{digits, ltr}}',
   livePosition: 'کپتان کا مقام',
@@ -103,7 +104,7 @@ export const trip: typeof english = {
   },
   noShow: {
     waiting: 'مسافر کے نہ آنے کی اطلاع میں باقی وقت',
-    available: 'آپ کافی انتظار کر چکی ہیں۔ اب منسوخی آپ کے خلاف شمار نہیں ہوگی۔',
+    available: 'مسافر کا نہ آنا آپ کے خلاف شمار نہیں ہوگا۔',
     action: 'اطلاع دیں',
   },
   sync: {
@@ -129,7 +130,7 @@ export const trip: typeof english = {
     endEarly: 'سفر یہیں ختم کریں',
     reasonLabel: 'وجہ بتائیں',
     safetyLabel: 'حفاظت',
-    safetyNotice: 'یہ وجہ صرف ہماری حفاظتی ٹیم دیکھے گی۔ آپ کا سفر دوبارہ ان کے ساتھ نہیں لگے گا۔',
+    safetyNotice: 'حفاظتی وجہ صرف ہماری ٹیم دیکھے گی۔ آپ کا سفر دوبارہ ان کے ساتھ نہیں لگے گا۔',
     offline: 'آپ آف لائن ہیں۔ منسوخ کرنے کے لیے انٹرنیٹ ضروری ہے۔',
     beforeStart: {
       title: 'یہ سفر منسوخ کریں؟',
