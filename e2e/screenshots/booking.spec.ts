@@ -75,17 +75,36 @@ test('fare preview', async ({ openApp, openApi, capture, t }) => {
   await page.getByRole('button', { name: t('common.close') }).click();
   await app.setDevice({ isConnected: false });
   await capture(app, 'booking-fare-offline');
+
+  await app.setDevice({ isConnected: true });
+  await page.getByRole('button', { name: `${t('common.dropoff')}:` }).click();
+  await page.getByRole('button', { name: t('places.search.chooseOnMap') }).click();
+  await page.getByRole('button', { name: t('places.pin.confirm.dropoff') }).click();
+  await expect(page.getByText(t('errors.codes.ROUTE_TOO_SHORT'))).toBeVisible();
+  await capture(app, 'booking-fare-refused');
 });
 
-test('saved place', async ({ openApp, capture, t }) => {
+test('saved places', async ({ openApp, capture, t }) => {
   const app = await openApp({ phone });
   const { page } = app;
 
-  await page.getByRole('button', { name: t('places.saved.addKind.home') }).click();
+  await page.getByRole('tab', { name: t('shell.tabs.Profile') }).click();
+  await page.getByRole('button', { name: t('account.savedPlaces.title') }).click();
+  await expect(page.getByText(t('places.saved.emptyTitle'))).toBeVisible();
+  await capture(app, 'booking-saved-places-empty');
+
+  await page.getByRole('button', { name: t('places.saved.addKind.other') }).click();
   await page.getByRole('button', { name: t('places.search.chooseOnMap') }).click();
   await page.getByRole('button', { name: t('places.pin.confirm.place') }).click();
   await expect(page.getByText(t('places.saved.addressHint'))).toBeVisible();
+  await page.getByRole('textbox').first().fill(t('places.saved.namePlaceholder'));
   await capture(app, 'booking-saved-place-form');
+
+  await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+  await page
+    .getByRole('button', { name: t('places.saved.namePlaceholder') })
+    .click({ trial: true });
+  await capture(app, 'booking-saved-places');
 });
 
 test('offers', async ({ openApp, openApi, server, capture, t }) => {
