@@ -17,3 +17,14 @@ const { observe } = ResizeObserver.prototype;
 ResizeObserver.prototype.observe = function observeBorderBox(target) {
   observe.call(this, target, { box: 'border-box' });
 };
+
+// A browser scrolls a clipped view to reveal a focused element, which would displace a sheet.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);

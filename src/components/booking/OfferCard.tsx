@@ -90,7 +90,7 @@ function CaptainDetails({ offer: { captain, etaS } }: { offer: Offer }) {
         </Row>
         <Text variant="secondary" color="textSecondary">
           {t('booking.offers.vehicleAndEta', {
-            vehicle: `${colour} ${make} ${model}`,
+            vehicle: t('trip.vehicle', { colour, make, model }),
             eta: formatDuration(etaS),
           })}
         </Text>

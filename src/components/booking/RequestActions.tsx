@@ -1,5 +1,6 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useCancelRequestMutation, useRaiseFareMutation } from '../../api/requests';
 import type { RideRequest } from '../../api/types';
@@ -39,7 +40,7 @@ export function RequestActions({ request }: { request: RideRequest }) {
   }
 
   return (
-    <>
+    <View>
       {raisedFare > request.offeredFare && (
         <Button
           variant="secondary"
@@ -56,6 +57,6 @@ export function RequestActions({ request }: { request: RideRequest }) {
         pending={cancelRequest.isPending}
         onPress={confirmCancellation}
       />
-    </>
+    </View>
   );
 }

@@ -2,17 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateRequestMutation } from '../../api/requests';
 import { useRouteQuery } from '../../api/routes';
-import type { Schemas } from '../../api/types';
-import { BackButton } from '../../components/BackButton';
 import { FareStepper } from '../../components/booking/FareStepper';
 import { RideExtras } from '../../components/booking/RideExtras';
 import { RouteCard } from '../../components/booking/RouteCard';
+import { RouteMapScreen } from '../../components/booking/RouteMapScreen';
 import { RoutePlaceholder } from '../../components/booking/RoutePlaceholder';
 import { VehicleOptions } from '../../components/booking/VehicleOptions';
 import { Button } from '../../components/Button';
-import { RouteArc } from '../../components/map/MapLines';
-import { DropoffMarker, LabelMarker, PickupMarker } from '../../components/map/MapMarkers';
-import { MapScreen } from '../../components/map/MapScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { showErrorToast } from '../../components/Toast';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -23,10 +19,7 @@ import {
   useBookingDraftStore,
   type Stop,
 } from '../../store/bookingDraftStore';
-import { formatDistance, formatDuration, formatMoney } from '../../utils/format';
-import { getArcPoint } from '../../utils/geo';
-
-type Stops = { pickup: Stop; dropoff: Stop };
+import { formatMoney } from '../../utils/format';
 
 export function FarePreviewScreen() {
   const { pickup, dropoff } = useBookingDraftStore();
@@ -35,7 +28,7 @@ export function FarePreviewScreen() {
   return pickup && dropoff ? <FarePreview pickup={pickup} dropoff={dropoff} /> : null;
 }
 
-function FarePreview({ pickup, dropoff }: Stops) {
+function FarePreview({ pickup, dropoff }: { pickup: Stop; dropoff: Stop }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { vehicleType, offeredFare, pickupNote } = useBookingDraftStore();
@@ -74,13 +67,7 @@ function FarePreview({ pickup, dropoff }: Stops) {
   );
 
   return (
-    <MapScreen
-      maxHeightRatio={0.68}
-      focus={[pickup, dropoff]}
-      header={<BackButton floating />}
-      markers={<RouteMarkers pickup={pickup} dropoff={dropoff} route={route} />}
-      footer={footer}
-    >
+    <RouteMapScreen pickup={pickup} dropoff={dropoff} route={route} footer={footer}>
       <RouteCard pickup={pickupName.address} dropoff={dropoffName.address} />
       {route && fare !== undefined ? (
         <>
@@ -96,27 +83,6 @@ function FarePreview({ pickup, dropoff }: Stops) {
       ) : (
         <RoutePlaceholder query={routeQuery} />
       )}
-    </MapScreen>
-  );
-}
-
-function RouteMarkers({ pickup, dropoff, route }: Stops & { route?: Schemas['Route'] }) {
-  const { t } = useTranslation();
-
-  return (
-    <>
-      <RouteArc from={pickup} to={dropoff} />
-      <PickupMarker position={pickup} />
-      <DropoffMarker position={dropoff} />
-      {route && (
-        <LabelMarker
-          position={getArcPoint(pickup, dropoff, 0.5)}
-          text={t('booking.fare.distanceAndDuration', {
-            distance: formatDistance(route.distanceM),
-            duration: formatDuration(route.durationS),
-          })}
-        />
-      )}
-    </>
+    </RouteMapScreen>
   );
 }

@@ -38,7 +38,6 @@ function Offers({ request }: { request: RideRequest }) {
       maxHeightRatio={0.74}
       focus={[request.pickup]}
       markers={<SearchingMarker position={request.pickup} />}
-      footer={<RequestActions request={request} />}
     >
       <SheetHeader
         title={
@@ -54,6 +53,7 @@ function Offers({ request }: { request: RideRequest }) {
       />
       <OfflineBanner message={t('booking.offers.offline')} />
       <OfferList offers={offers} offeredFare={request.offeredFare} />
+      <RequestActions request={request} />
     </MapScreen>
   );
 }

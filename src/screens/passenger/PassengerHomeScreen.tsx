@@ -48,7 +48,7 @@ export function PassengerHomeScreen() {
     <>
       <MapScreen
         aboveTabBar
-        maxHeightRatio={0.45}
+        maxHeightRatio={0.5}
         focus={pickup ? [pickup] : []}
         header={<HomeHeader />}
         pin={pickup && { shape: 'dot', label: pickupLabel, onMove: setPickup }}

@@ -50,7 +50,7 @@ export const booking: typeof english = {
     waitingCardTitle: 'پیشکشوں کا انتظار',
     waitingCardMessage: 'قریبی کپتانیں آپ کی درخواست دیکھ سکتی ہیں۔ ان کی پیشکشیں یہاں آئیں گی۔',
     offline: 'آپ آف لائن ہیں۔ انٹرنیٹ آنے پر پیشکشیں نظر آئیں گی۔',
-    vehicleAndEta: '{{vehicle, ltr}} · {{eta}} دور',
+    vehicleAndEta: '{{vehicle}}\n{{eta}} دور',
     newCaptain: 'نئی',
     yourFare: 'آپ کا کرایہ',
     accept: 'قبول کریں',
