@@ -91,7 +91,7 @@ func NewRouter(handlers *Handlers, extendRouter func(*gin.Engine)) (*gin.Engine,
 func registerGeneratedRoutes(api gin.IRouter, handlers *Handlers) {
 	// A binding error can quote the submitted value, so its text is dropped.
 	writeBindingError := func(c *gin.Context, _ error) { WriteError(c, apperror.ErrInvalidInput) }
-	strictHandler := apigen.NewStrictHandlerWithOptions(handlers, nil, apigen.StrictGinServerOptions{
+	strictHandler := apigen.NewStrictHandlerWithOptions(handlers, []apigen.StrictMiddlewareFunc{copyContext}, apigen.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,
 		HandlerErrorFunc:         WriteError,
 		ResponseErrorHandlerFunc: WriteError,
@@ -99,6 +99,12 @@ func registerGeneratedRoutes(api gin.IRouter, handlers *Handlers) {
 	apigen.RegisterHandlersWithOptions(api, strictHandler, apigen.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeBindingError(c, err) },
 	})
+}
+
+// copyContext gives a handler a context of its own. Gin reuses the original for
+// another request, while database/sql can still read it from a goroutine.
+func copyContext(next apigen.StrictHandlerFunc, _ string) apigen.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) { return next(c.Copy(), request) }
 }
 
 // registerPlainRoutes registers the operations tagged plain, which validate their own input.
