@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import type { Schemas } from '../api/types';
 import type { SecureStorageAdapter, Unsubscribe } from '../services/adapters';
+import { formatApplicationFields } from '../utils/applicationInput';
 import { VEHICLE_TYPES } from '../utils/vehicleTypes';
 import { createPersistedStore, createUserStore } from './createStore';
 
@@ -79,6 +81,18 @@ export function startDraft(
   if (!useApplicationDraftStore.getState().isStarted) {
     useApplicationDraftStore.setState({ isStarted: true, ...photos });
     saveDraftFields(fields);
+  }
+}
+
+/** Clears a draft that she started from `application` and left as it was. */
+export function clearUnchangedDraft(application: Schemas['Application']) {
+  const { photo, selfie } = useApplicationDraftStore.getState();
+  if (
+    photo?.upload?.id === application.photo.id &&
+    selfie?.upload?.id === application.selfie.id &&
+    shallow(getDraftFields(), formatApplicationFields(application))
+  ) {
+    clearDraft();
   }
 }
 

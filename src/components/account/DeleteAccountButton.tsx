@@ -2,10 +2,12 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessage';
 import { useDeleteMeMutation } from '../../api/me';
 import { useServerState, useUser } from '../../store/serverStateStore';
+import { spacing } from '../../themes';
 import { formatMoney } from '../../utils/format';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -63,7 +65,7 @@ function DeletionPolicy() {
   const balance = useServerState((state) => state.captain?.balance) ?? 0;
 
   return (
-    <>
+    <View style={styles.policy}>
       {balance !== 0 && (
         <Banner
           icon={Wallet}
@@ -76,6 +78,10 @@ function DeletionPolicy() {
         {`${t('account.delete.kept')} ${t('account.delete.safetyReport')}`}
       </Text>
       {isSuspended && <Banner tone="failed" message={t('account.delete.suspension')} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  policy: { gap: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePhotoSource } from '../../api/photos';
@@ -11,7 +13,11 @@ import {
 import { useSwitchRole } from '../../hooks/useSwitchRole';
 import { openTab } from '../../navigation/navigationRef';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { startDraft, useApplicationDraftStore } from '../../store/applicationDraftStore';
+import {
+  clearUnchangedDraft,
+  startDraft,
+  useApplicationDraftStore,
+} from '../../store/applicationDraftStore';
 import { useUser } from '../../store/serverStateStore';
 import { formatApplicationFields } from '../../utils/applicationInput';
 import { Banner } from '../Banner';
@@ -44,6 +50,7 @@ export function SubmittedApplication({ application }: ApplicationProps) {
   const selfie = usePhotoSource(application.selfie.url);
   const hasDraft = useApplicationDraftStore((draft) => draft.isStarted);
   const editApplication = useEditApplication(application);
+  useFocusEffect(useCallback(() => clearUnchangedDraft(application), [application]));
 
   return (
     <>

@@ -43,7 +43,7 @@ export function ProfileStepScreen({ route }: ScreenProps<'ApplicationProfile'>) 
         name="cnic"
         label={t('onboarding.profile.cnic')}
         hint={t('onboarding.profile.cnicHint')}
-        placeholder="35202-1234567-8"
+        placeholder="XXXXX-XXXXXXX-X"
         figures
         inputMode="numeric"
         autoComplete="off"
@@ -55,7 +55,7 @@ export function ProfileStepScreen({ route }: ScreenProps<'ApplicationProfile'>) 
         name="dob"
         label={t('onboarding.profile.dob')}
         hint={t('onboarding.profile.dobHint')}
-        placeholder="14.08.1995"
+        placeholder="DD.MM.YYYY"
         figures
         inputMode="decimal"
         onSubmitEditing={submit}

@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -53,13 +54,20 @@ export function SelfieStepScreen() {
   return (
     <StepScreen step="ApplicationSelfie" footer={footer}>
       {isRefused && (
-        <Banner
-          tone="failed"
-          icon={CameraOff}
-          title={t('onboarding.selfie.deniedTitle')}
-          message={t('onboarding.selfie.deniedMessage')}
-          action={{ label: t('onboarding.selfie.openSettings'), onPress: links.openSettings }}
-        />
+        <>
+          <Banner
+            tone="failed"
+            icon={CameraOff}
+            title={t('onboarding.selfie.deniedTitle')}
+            message={t('onboarding.selfie.deniedMessage')}
+          />
+          <Button
+            variant="secondary"
+            icon={Settings}
+            label={t('onboarding.selfie.openSettings')}
+            onPress={links.openSettings}
+          />
+        </>
       )}
       <PhotoFrame
         label={t('onboarding.sections.selfie')}

@@ -45,6 +45,7 @@ export function VehicleStepScreen({ route }: ScreenProps<'ApplicationVehicle'>) 
     } as const;
   }
 
+  const formatExample = (value: string) => t('onboarding.vehicle.example', { value });
   const example = EXAMPLES[typeField.value];
   return (
     <StepScreen
@@ -53,17 +54,23 @@ export function VehicleStepScreen({ route }: ScreenProps<'ApplicationVehicle'>) 
     >
       <VehicleTypeField value={typeField.value} onChange={typeField.onChange} />
       <Row gap={spacing.md} style={styles.pair}>
-        <FormTextField {...getFieldProps('make', 'model')} placeholder={example.make} />
-        <FormTextField {...getFieldProps('model', 'colour')} placeholder={example.model} />
+        <FormTextField
+          {...getFieldProps('make', 'model')}
+          placeholder={formatExample(example.make)}
+        />
+        <FormTextField
+          {...getFieldProps('model', 'colour')}
+          placeholder={formatExample(example.model)}
+        />
       </Row>
       <Row gap={spacing.md} style={styles.pair}>
         <FormTextField
           {...getFieldProps('colour', 'year')}
-          placeholder={t('onboarding.vehicle.colourExample')}
+          placeholder={formatExample(t('onboarding.vehicle.colourExample'))}
         />
         <FormTextField
           {...getFieldProps('year', 'plate')}
-          placeholder="2018"
+          placeholder={formatExample('2018')}
           figures
           inputMode="numeric"
         />
@@ -73,7 +80,7 @@ export function VehicleStepScreen({ route }: ScreenProps<'ApplicationVehicle'>) 
         name="plate"
         label={t('onboarding.vehicle.plate')}
         hint={t('onboarding.vehicle.plateHint')}
-        placeholder="ABC-482"
+        placeholder={formatExample('ABC-482')}
         figures
         autoCapitalize="characters"
         autoCorrect={false}

@@ -67,10 +67,10 @@ function ApplicationReview({ review, onChanged }: ApplicationReviewProps) {
         />
       )}
       <RejectionBanner reason={application.rejectReason} />
+      <CaptainRatingsCard summary={summary} />
       <PhotoComparison key={application.submittedAt} application={application} />
       <DetailsCard details={application} />
       <VehicleCard vehicle={application.vehicle} />
-      <CaptainRatingsCard summary={summary} />
       <SuspensionControl
         userId={summary.captain.id}
         name={application.name}

@@ -21,7 +21,7 @@ export const onboarding = {
   discard: {
     label: 'Discard draft',
     title: 'Discard this draft?',
-    message: 'What you have not sent yet will be removed from this phone.',
+    message: 'You will lose what you have not sent yet.',
     action: 'Discard',
     keep: 'Keep editing',
   },
@@ -35,11 +35,12 @@ export const onboarding = {
     cnic: 'CNIC number',
     cnicHint: 'Only our review team sees it.',
     dob: 'Date of birth',
-    dobHint: 'Day, month and year.',
+    dobHint: 'Day, month and year, like 14.08.1995.',
     dobInvalid: 'Enter the day, month and year of your birth, like 14.08.1995.',
   },
   vehicle: {
     type: 'Vehicle type',
+    example: 'e.g. {{value}}',
     make: 'Make',
     model: 'Model',
     colour: 'Colour',

@@ -34,7 +34,7 @@ export const reviewCaptains = {
   reject: {
     action: 'Reject',
     title: 'Reject this application?',
-    message: 'She will read your reason, so tell her what to fix.',
+    message: 'She will read this. Tell her what to fix.',
     confirm: 'Reject application',
     done: 'The application of {{name}} is rejected.',
   },

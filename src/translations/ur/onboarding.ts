@@ -23,7 +23,7 @@ export const onboarding: typeof english = {
   discard: {
     label: 'مسودہ مٹائیں',
     title: 'یہ مسودہ مٹا دیں؟',
-    message: 'جو معلومات آپ نے ابھی نہیں بھیجیں، وہ اس فون سے مٹ جائیں گی۔',
+    message: 'جو معلومات آپ نے ابھی نہیں بھیجیں، وہ مٹ جائیں گی۔',
     action: 'مٹا دیں',
     keep: 'لکھنا جاری رکھیں',
   },
@@ -37,11 +37,12 @@ export const onboarding: typeof english = {
     cnic: 'شناختی کارڈ نمبر',
     cnicHint: 'اسے صرف ہماری جائزہ ٹیم دیکھتی ہے۔',
     dob: 'تاریخ پیدائش',
-    dobHint: 'دن، مہینہ اور سال۔',
+    dobHint: 'دن، مہینہ اور سال، جیسے 14.08.1995',
     dobInvalid: 'پیدائش کا دن، مہینہ اور سال لکھیں، جیسے 14.08.1995',
   },
   vehicle: {
     type: 'گاڑی کی قسم',
+    example: 'مثلاً {{value}}',
     make: 'کمپنی',
     model: 'ماڈل',
     colour: 'رنگ',
