@@ -33,10 +33,10 @@ func init() {
 	gin.SetMode(gin.ReleaseMode)
 }
 
+var _ apigen.StrictServerInterface = (*Handlers)(nil)
+
 // Handlers implements the operations of openapi.yaml.
 type Handlers struct {
-	apigen.StrictServerInterface
-
 	Config     config.Config
 	DB         *gorm.DB
 	Log        *slog.Logger
