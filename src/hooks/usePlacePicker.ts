@@ -24,6 +24,9 @@ function getNextBookingRoute(): Route {
 
 function replacePickerRoutes(target: PlacePickerParams['target'], nextRoute: Route | undefined) {
   const state = navigationRef.getRootState();
+  if (!state) {
+    return;
+  }
   // A double tap must not leave two copies of the next screen.
   const keptRoutes = state.routes.filter(
     ({ name, params }) =>
