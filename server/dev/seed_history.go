@@ -9,6 +9,7 @@ import (
 
 	"saheli/server/dev/simulator"
 	"saheli/server/internal/apigen"
+	"saheli/server/internal/calendar"
 	"saheli/server/test/apiclient"
 )
 
@@ -69,7 +70,7 @@ func (s historySeeder) seed(ctx context.Context) error {
 			return err
 		}
 	}
-	return s.seedReports(ctx, passenger, tripID)
+	return s.seedReviewerWork(ctx, passenger, tripID)
 }
 
 func (s historySeeder) seedTrip(ctx context.Context, passenger apiclient.Client, seeded seededTrip) (uuid.UUID, error) {
@@ -111,12 +112,13 @@ func matchTrip(ctx context.Context, passenger, captain apiclient.Client, seeded 
 	return trip.ID, err
 }
 
-func (s historySeeder) seedReports(ctx context.Context, passenger apiclient.Client, tripID uuid.UUID) error {
+// seedReviewerWork creates two reports, one of them answered, and a running bonus.
+func (s historySeeder) seedReviewerWork(ctx context.Context, passenger apiclient.Client, tripID uuid.UUID) error {
 	reviewer, err := s.signIn(ctx, reviewerPhone)
 	if err != nil {
 		return err
 	}
-	lostItemID := uuid.New()
+	lostItemID, today := uuid.New(), calendar.StartOfDay(s.clock.Now())
 	reviewPath := "/review/reports/" + lostItemID.String()
 	return s.postAtIntervals(ctx, []apiCall{
 		{passenger, "/reports", apigen.ReportInput{
@@ -130,6 +132,9 @@ func (s historySeeder) seedReports(ctx context.Context, passenger apiclient.Clie
 		{reviewer, reviewPath + "/replies", apigen.AnswerInput{
 			ID: uuid.New(), Body: "Farah has your wallet. She can bring it to NUST Gate 1 at 2 pm. Does that work for you?",
 		}},
+		{reviewer, "/review/bonuses", apigen.BonusInput{ID: uuid.New(), Rule: apigen.BonusRule{
+			Title: "Monthly bonus", TargetTrips: 30, Reward: 1000, PeriodStart: today, PeriodEnd: today.Add(30 * day),
+		}}},
 	})
 }
 
