@@ -36,7 +36,7 @@ export function PassengerTripScreen({ trip }: { trip: ActiveTrip }) {
   );
 
   return (
-    <TripMapScreen trip={trip} header={header} maxHeightRatio={0.6}>
+    <TripMapScreen trip={trip} header={header}>
       <TripHeader
         trip={trip}
         title={t(`trip.passenger.${trip.status}.title`, names)}

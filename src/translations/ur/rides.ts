@@ -19,7 +19,7 @@ export const rides: typeof english = {
   cancelledBy: {
     self: 'آپ نے منسوخ کیا',
     passenger: 'مسافر نے منسوخ کیا',
-    captain: 'کیپٹن نے منسوخ کیا',
+    captain: 'کپتان نے منسوخ کیا',
     reviewer: 'سہیلی سپورٹ نے ختم کیا',
   },
   noCharge: 'کوئی کرایہ نہیں',
@@ -32,7 +32,7 @@ export const rides: typeof english = {
     passenger: 'مسافر',
     timeline: 'سفر کے اوقات',
     matched: 'سواری طے ہوئی',
-    arrived: 'کیپٹن پک اپ پر پہنچیں',
+    arrived: 'کپتان پک اپ پر پہنچیں',
     started: 'سفر شروع ہوا',
     completed: 'منزل پر پہنچیں',
     payment: 'ادائیگی',
