@@ -15,7 +15,11 @@ import (
 	"saheli/server/internal/wallet"
 )
 
-const maxEarlierReportCount = 20
+const (
+	maxEarlierReportCount = 20
+	// maxPingCount bounds the response for a trip that has been stuck for hours.
+	maxPingCount = 1000
+)
 
 // GetCase returns a report with its thread, trip, parties and audit trail. It
 // leaves out the chat and the phone numbers, whose views are audited.
@@ -50,9 +54,11 @@ func (s *Service) buildCase(db *gorm.DB, reviewerID uuid.UUID, report model.Repo
 			return reviewCase, err
 		}
 		reviewCase.Trip = &trip
-		if reviewCase.Pings, err = tracking.ListTripPoints(db, trip.ID); err != nil {
+		pings, err := tracking.ListTripPoints(db, trip.ID)
+		if err != nil {
 			return reviewCase, err
 		}
+		reviewCase.Pings = samplePings(pings)
 	}
 	for _, userID := range listPartyIDs(report) {
 		party, err := loadParty(db, userID, reviewCase.Trip)
@@ -65,6 +71,18 @@ func (s *Service) buildCase(db *gorm.DB, reviewerID uuid.UUID, report model.Repo
 		reviewCase.Parties = append(reviewCase.Parties, party)
 	}
 	return reviewCase, nil
+}
+
+// samplePings returns at most maxPingCount evenly spaced pings, with the first and the last.
+func samplePings(pings []apigen.Point) []apigen.Point {
+	if len(pings) <= maxPingCount {
+		return pings
+	}
+	sampled := make([]apigen.Point, maxPingCount)
+	for index := range sampled {
+		sampled[index] = pings[index*(len(pings)-1)/(maxPingCount-1)]
+	}
+	return sampled
 }
 
 func loadParty(db *gorm.DB, userID uuid.UUID, trip *apigen.Trip) (apigen.ReviewParty, error) {

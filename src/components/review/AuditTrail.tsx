@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,41 +6,32 @@ import { getServerNow } from '../../store/serverClock';
 import { spacing } from '../../themes';
 import { formatDateTime } from '../../utils/dates';
 import { formatSignedAmount } from '../../utils/format';
-import { Button } from '../Button';
-import { ListCard } from '../Card';
+import { Card } from '../Card';
 import { Row } from '../Row';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
+import { CollapsibleListCard } from './CollapsibleListCard';
 
 const COLLAPSED_ENTRY_COUNT = 5;
 
 /** The reviewer actions on a case or an account, newest first, under a section label. */
 export function AuditTrail({ entries }: { entries: Schemas['AuditEntry'][] }) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_ENTRY_COUNT);
 
   return (
     <>
       <SectionLabel label={t('review.audit.title')} />
-      <ListCard>
-        {entries.length === 0 && (
-          <Text color="textSecondary" style={styles.entry}>
-            {t('review.audit.empty')}
-          </Text>
-        )}
-        {shownEntries.map((entry) => (
-          <AuditRow key={entry.id} entry={entry} />
-        ))}
-        {shownEntries.length < entries.length && (
-          <Button
-            variant="text"
-            compact
-            label={t('review.audit.showAll', { total: entries.length })}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </ListCard>
+      {entries.length === 0 ? (
+        <Card>
+          <Text color="textSecondary">{t('review.audit.empty')}</Text>
+        </Card>
+      ) : (
+        <CollapsibleListCard collapsedRowCount={COLLAPSED_ENTRY_COUNT}>
+          {entries.map((entry) => (
+            <AuditRow key={entry.id} entry={entry} />
+          ))}
+        </CollapsibleListCard>
+      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { formatDay } from '../../utils/dates';
 import { formatMoney } from '../../utils/format';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
-import { Card, ListCard } from '../Card';
+import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
 import { CATEGORY_APPEARANCES, getReportTitle } from '../reports/reportLabels';
@@ -17,9 +17,12 @@ import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
 import { CallButton } from './CallButton';
 import { CaseStatusPill } from './CaseStatusPill';
+import { CollapsibleListCard } from './CollapsibleListCard';
 import { getShortUserName, getUserName } from './reviewLabels';
 import { SuspensionControl } from './SuspensionControl';
 import { WalletAdjustmentDialog } from './WalletAdjustmentDialog';
+
+const COLLAPSED_REPORT_COUNT = 3;
 
 type PartyCardProps = { summary: Schemas['ReviewReport']; party: Schemas['ReviewParty'] };
 
@@ -96,7 +99,7 @@ function EarlierReports({ party }: { party: Schemas['ReviewParty'] }) {
   const navigation = useAppNavigation();
 
   return (
-    <ListCard>
+    <CollapsibleListCard collapsedRowCount={COLLAPSED_REPORT_COUNT}>
       {party.earlierReports.map(({ report, author }) => (
         <ListRow
           key={report.id}
@@ -110,6 +113,6 @@ function EarlierReports({ party }: { party: Schemas['ReviewParty'] }) {
           onPress={() => navigation.push('ReviewCase', { reportId: report.id })}
         />
       ))}
-    </ListCard>
+    </CollapsibleListCard>
   );
 }

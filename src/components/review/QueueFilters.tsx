@@ -11,14 +11,13 @@ import { sizes } from '../../themes';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
 import { ModalSheet } from '../ModalSheet';
-import { CATEGORY_APPEARANCES } from '../reports/reportLabels';
+import { CATEGORY_APPEARANCES, REPORT_CATEGORIES } from '../reports/reportLabels';
 import { Row } from '../Row';
 import { SectionLabel } from '../SectionLabel';
 import { SegmentedControl } from '../SegmentedControl';
 import { TextField } from '../TextField';
 
 const MAX_SEARCH_LENGTH = 100;
-const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as Schemas['ReportCategory'][];
 
 type QueueFiltersProps = {
   filter: QueueFilter;
@@ -98,7 +97,7 @@ export function QueueFilters({ filter, counts, onChange }: QueueFiltersProps) {
         onClose={() => setIsSheetOpen(false)}
       >
         <Row wrap role="radiogroup">
-          {[undefined, ...CATEGORIES].map((option) => (
+          {[undefined, ...REPORT_CATEGORIES].map((option) => (
             <Chip
               key={option ?? 'all'}
               role="radio"

@@ -1,5 +1,6 @@
 export const review = {
   urgent: 'Urgent',
+  showAll: 'Show all {{total}}',
   sosFrom: 'SOS from {{name}}',
   statuses: { open: 'Open', in_review: 'In review', closed: 'Closed' },
   events: {
@@ -131,7 +132,6 @@ export const review = {
   audit: {
     title: 'Audit trail',
     empty: 'No reviewer has acted on this yet.',
-    showAll: 'Show all {{total}}',
     byline: '{{name}} · {{time}}',
     actions: {
       take_report: 'Took the report',

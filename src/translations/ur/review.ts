@@ -2,6 +2,7 @@ import type { review as english } from '../en/review';
 
 export const review: typeof english = {
   urgent: 'فوری',
+  showAll: 'تمام {{total}} دکھائیں',
   sosFrom: '{{name}} کا ہنگامی الرٹ',
   statuses: { open: 'کھلی', in_review: 'زیرِ جائزہ', closed: 'بند' },
   events: {
@@ -22,7 +23,7 @@ export const review: typeof english = {
     filter: 'قسم کے لحاظ سے دیکھیں',
     clearFilter: 'تمام اقسام دکھائیں',
     allCategories: 'تمام اقسام',
-    details: '{{reference, ltr}} · {{name}} · {{age}}',
+    details: '{{reference, ltr}} · {{name, ltr}} · {{age}}',
     sosDetails: '{{reference, ltr}} · {{age}}',
     waitingAlerts_one: '{{count}} ہنگامی الرٹ منتظر ہے۔',
     waitingAlerts_other: '{{count}} ہنگامی الرٹ منتظر ہیں۔',
@@ -59,7 +60,7 @@ export const review: typeof english = {
     confirm: 'جی، لے لیں',
   },
   answer: {
-    label: '{{name}} کو جواب دیں',
+    label: 'جواب برائے {{name}}',
     close: 'اس جواب کے ساتھ رپورٹ بند کریں',
     closedNotice: 'یہ رپورٹ بند ہے۔ وہ 7 دن کے اندر جواب دیں تو یہ دوبارہ کھل جائے گی۔',
   },
@@ -136,8 +137,7 @@ export const review: typeof english = {
   audit: {
     title: 'کارروائی کا ریکارڈ',
     empty: 'اس پر ابھی کوئی کارروائی نہیں ہوئی۔',
-    showAll: 'تمام {{total}} دکھائیں',
-    byline: '{{name}} · {{time}}',
+    byline: '{{name, ltr}} · {{time}}',
     actions: {
       take_report: 'رپورٹ سنبھالی',
       take_over_report: '{{name}} سے رپورٹ لی',

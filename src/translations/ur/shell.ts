@@ -7,7 +7,7 @@ export const shell: typeof english = {
     Wallet: 'والٹ',
     Performance: 'کارکردگی',
     Help: 'مدد',
-    Reports: 'رپورٹس',
+    Reports: 'رپورٹیں',
     Captains: 'کپتان',
     Bonuses: 'بونس',
     Profile: 'پروفائل',
@@ -20,7 +20,7 @@ export const shell: typeof english = {
     message: 'دوبارہ سائن اِن کے لیے آپ کو نیا کوڈ چاہیے ہوگا۔',
     unsent_one: '{{count}} پیغام، رپورٹ یا سفر کی اطلاع ابھی نہیں گئی۔ یہ ضائع ہو جائے گی۔',
     unsent_other:
-      '{{count}} پیغامات، رپورٹس یا سفر کی اطلاعات ابھی نہیں گئیں۔ یہ ضائع ہو جائیں گی۔',
+      '{{count}} پیغامات، رپورٹیں یا سفر کی اطلاعات ابھی نہیں گئیں۔ یہ ضائع ہو جائیں گی۔',
   },
   crash: {
     title: 'کچھ غلط ہو گیا',
