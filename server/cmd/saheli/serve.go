@@ -27,6 +27,9 @@ func runServer(ctx context.Context) error {
 		return fmt.Errorf("invalid configuration:\n%w", err)
 	}
 
+	if err := os.MkdirAll(settings.UploadDir, 0o700); err != nil {
+		return fmt.Errorf("create UPLOAD_DIR: %w", err)
+	}
 	if err := database.Migrate(ctx, settings.Database.URL); err != nil {
 		return err
 	}

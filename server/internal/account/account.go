@@ -14,14 +14,12 @@ import (
 	"saheli/server/internal/apperror"
 	"saheli/server/internal/database"
 	"saheli/server/internal/model"
-	"saheli/server/internal/realtime"
 )
 
 // Service applies the account rules.
 type Service struct {
 	DB            *gorm.DB
 	Clock         clockwork.Clock
-	Events        *realtime.Bus
 	IdentifierKey []byte
 }
 

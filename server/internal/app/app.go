@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
-	"sync/atomic"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
@@ -64,8 +63,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	assignments := tracking.NewAssignmentCache()
 	bus := realtime.NewBus(db, hub, assignments, log)
 	placeIndex := places.NewIndex()
-	notifier := dependencies.NewNotifier(bus)
-	transactor := realtime.Transactor{DB: db, Bus: bus, Notifier: notifier}
+	transactor := realtime.Transactor{DB: db, Bus: bus, Notifier: dependencies.NewNotifier(bus)}
 
 	trackingService := &tracking.Service{DB: db, Clock: clock, Log: log, Events: bus, Assignments: assignments}
 	trips := &trip.Service{
@@ -81,10 +79,10 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		DB: db, Clock: clock, Transactor: transactor, SMS: dependencies.SMS, OnCallPhone: settings.OnCallPhone,
 	}
 
-	accounts := &account.Service{DB: db, Clock: clock, Events: bus, IdentifierKey: []byte(settings.IdentifierKey)}
+	accounts := &account.Service{DB: db, Clock: clock, IdentifierKey: []byte(settings.IdentifierKey)}
 
 	uploads := &upload.Service{DB: db, Clock: clock, Directory: settings.UploadDir, Converter: upload.NewConverter()}
-	captains := &captain.Service{DB: db, Clock: clock, Events: bus, Notifier: notifier, MinimumAge: settings.MinimumCaptainAge}
+	captains := &captain.Service{DB: db, Clock: clock, Transactor: transactor, MinimumAge: settings.MinimumCaptainAge}
 
 	authService := &auth.Service{
 		DB: db, Clock: clock, Log: log, Events: bus, Hub: hub, Accounts: accounts,
@@ -92,7 +90,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	}
 
 	handlers := &httpapi.Handlers{
-		Config: settings, DB: db, Log: log, IsDraining: new(atomic.Bool),
+		Config: settings, DB: db, Log: log,
 		Socket: &realtime.Endpoint{
 			Hub: hub, Clock: clock, Log: log,
 			CheckOrigin: dependencies.CheckSocketOrigin,
@@ -102,7 +100,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 
 		Accounts: accounts,
 		Membership: &membership.Service{
-			DB: db, Clock: clock, Log: log, Events: bus, Transactor: transactor,
+			DB: db, Clock: clock, Log: log, Transactor: transactor,
 			Accounts: accounts, Captains: captains, Uploads: uploads,
 		},
 		Captains: captains,

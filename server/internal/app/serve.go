@@ -21,15 +21,20 @@ const (
 	shutdownTimeout = 20 * time.Second
 )
 
-// RunWorkers runs the continuous background work until ctx ends, then closes the sockets.
+// RunWorkers runs the continuous background work until ctx ends. It closes the
+// sockets before it stops the workers, so that the last pings are stored.
 func (a *App) RunWorkers(ctx context.Context) {
+	workerContext, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
 	var workers sync.WaitGroup
-	workers.Go(func() { a.Services.Wallet.RunCharges(ctx) })
-	workers.Go(func() { a.bus.RunPublisher(ctx) })
-	workers.Go(func() { a.bus.RunListener(ctx, a.Services.Config.Database.URL) })
-	workers.Go(func() { a.Services.Tracking.RunFlusher(ctx) })
-	workers.Wait()
+	workers.Go(func() { a.Services.Wallet.RunCharges(workerContext) })
+	workers.Go(func() { a.bus.RunPublisher(workerContext) })
+	workers.Go(func() { a.bus.RunListener(workerContext, a.Services.Config.Database.URL) })
+	workers.Go(func() { a.Services.Tracking.RunFlusher(workerContext) })
+
+	<-ctx.Done()
 	a.hub.CloseAll()
+	stopWorkers()
+	workers.Wait()
 }
 
 // Serve answers on listener and runs the workers and jobs. When ctx ends, it
@@ -64,7 +69,6 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	case <-ctx.Done():
 	}
 	log.Info("draining")
-	a.Services.IsDraining.Store(true)
 	shutdownContext, cancel := context.WithTimeout(backgroundContext, shutdownTimeout)
 	defer cancel()
 	return server.Shutdown(shutdownContext)

@@ -87,12 +87,14 @@ func (s *Service) RevokeSession(ctx context.Context, principal Principal) error 
 	return nil
 }
 
-// DeleteUserSessions deletes every session of userID, and returns their ids so
-// that the caller can close their sockets after commit.
-func DeleteUserSessions(tx *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
+// RevokeUserSessions invalidates every token of userID, and closes her sockets after commit.
+func RevokeUserSessions(tx *gorm.DB, events *realtime.Batch, userID uuid.UUID) error {
 	var sessionIDs []uuid.UUID
 	err := tx.Raw("DELETE FROM sessions WHERE user_id = ? RETURNING id", userID).Scan(&sessionIDs).Error
-	return sessionIDs, err
+	for _, sessionID := range sessionIDs {
+		events.CloseSession(userID, sessionID)
+	}
+	return err
 }
 
 // CloseRevokedSockets closes this instance's sockets whose session expired, or

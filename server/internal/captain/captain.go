@@ -24,8 +24,7 @@ var ErrNotApproved = apperror.New(http.StatusForbidden, "CAPTAIN_NOT_APPROVED", 
 type Service struct {
 	DB         *gorm.DB
 	Clock      clockwork.Clock
-	Events     *realtime.Bus
-	Notifier   realtime.Notifier
+	Transactor realtime.Transactor
 	MinimumAge int
 }
 

@@ -80,15 +80,14 @@ func (s *Service) RejectApplication(ctx context.Context, reviewerID, captainID u
 }
 
 func (s *Service) applyDecision(ctx context.Context, reviewerID, captainID uuid.UUID, verdict decision) error {
-	var isRepeat bool
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err := s.Transactor.Run(ctx, func(tx *gorm.DB, events *realtime.Batch) error {
 		_, record, err := lockForReview(tx, reviewerID, captainID)
 		if err != nil {
 			return err
 		}
 		profile := record.Profile
 		isSameVersion := profile.SubmittedAt.Equal(verdict.submittedAt)
-		if isRepeat = isSameVersion && profile.Status == verdict.status; isRepeat {
+		if isSameVersion && profile.Status == verdict.status {
 			return nil
 		}
 		if !isSameVersion || profile.Status != apigen.CaptainStatusPending {
@@ -98,17 +97,15 @@ func (s *Service) applyDecision(ctx context.Context, reviewerID, captainID uuid.
 		if err != nil {
 			return err
 		}
+		events.Add(captainID, realtime.AccountUpdatedEvent)
+		events.Add(realtime.Reviewers, realtime.ReviewUpdatedEvent)
+		events.Notify(captainID, apigen.Notification{Kind: apigen.NotificationKindApplicationReviewed})
 		return audit.Record(tx, model.AuditEntry{
 			ReviewerID: reviewerID, Action: verdict.action, SubjectID: &captainID, Note: getOrZero(verdict.rejectReason),
 		})
 	})
 	if err != nil {
 		return fmt.Errorf("set application %s to %s: %w", captainID, verdict.status, err)
-	}
-	if !isRepeat {
-		s.Events.Publish(captainID, realtime.AccountUpdatedEvent)
-		s.Events.Publish(realtime.Reviewers, realtime.ReviewUpdatedEvent)
-		s.Notifier.Notify(captainID, apigen.Notification{Kind: apigen.NotificationKindApplicationReviewed})
 	}
 	return nil
 }

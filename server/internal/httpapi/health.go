@@ -12,9 +12,6 @@ func (h *Handlers) GetHealth(context.Context, apigen.GetHealthRequestObject) (ap
 }
 
 func (h *Handlers) GetReadiness(ctx context.Context, _ apigen.GetReadinessRequestObject) (apigen.GetReadinessResponseObject, error) {
-	if h.IsDraining.Load() {
-		return nil, apperror.ErrUnavailable.WithMessage("instance is shutting down")
-	}
 	if h.DB.WithContext(ctx).Exec("SELECT 1").Error != nil {
 		return nil, apperror.ErrUnavailable.WithMessage("database is unreachable")
 	}

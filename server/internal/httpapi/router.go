@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
-	"sync/atomic"
 
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
@@ -37,11 +36,10 @@ var _ apigen.StrictServerInterface = (*Handlers)(nil)
 
 // Handlers implements the operations of openapi.yaml.
 type Handlers struct {
-	Config     config.Config
-	DB         *gorm.DB
-	Log        *slog.Logger
-	IsDraining *atomic.Bool
-	Socket     http.Handler
+	Config config.Config
+	DB     *gorm.DB
+	Log    *slog.Logger
+	Socket http.Handler
 
 	Accounts   *account.Service
 	Membership *membership.Service

@@ -87,6 +87,5 @@ func (h *Handlers) getPhoto(c *gin.Context) {
 	}
 	c.Header("Cache-Control", "private, max-age=86400")
 	c.Writer.Header().Add("Vary", "Authorization")
-	c.Header("X-Content-Type-Options", "nosniff")
 	c.Data(http.StatusOK, "image/jpeg", content)
 }

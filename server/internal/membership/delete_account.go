@@ -49,8 +49,7 @@ func (s *Service) EraseClosedAccounts(ctx context.Context) error {
 }
 
 func (s *Service) closeAccount(ctx context.Context, userID uuid.UUID) error {
-	var sessionIDs []uuid.UUID
-	err := s.Transactor.Run(ctx, func(tx *gorm.DB, events *realtime.Batch) error {
+	return s.Transactor.Run(ctx, func(tx *gorm.DB, events *realtime.Batch) error {
 		user, err := account.LockOpenUser(tx, userID)
 		if err != nil {
 			return err
@@ -61,19 +60,12 @@ func (s *Service) closeAccount(ctx context.Context, userID uuid.UUID) error {
 		if err := ride.Withdraw(tx, events, userID); err != nil {
 			return err
 		}
-		if sessionIDs, err = auth.DeleteUserSessions(tx, userID); err != nil {
+		if err := auth.RevokeUserSessions(tx, events, userID); err != nil {
 			return err
 		}
 		events.Add(realtime.Reviewers, realtime.ReviewUpdatedEvent)
 		return s.Accounts.CloseUser(tx, user)
 	})
-	if err != nil {
-		return err
-	}
-	for _, sessionID := range sessionIDs {
-		s.Events.CloseSession(userID, sessionID)
-	}
-	return nil
 }
 
 func (s *Service) eraseAccount(ctx context.Context, userID uuid.UUID) error {
@@ -90,7 +82,7 @@ func (s *Service) eraseAccount(ctx context.Context, userID uuid.UUID) error {
 		}
 		// Uploads come last, because a rollback cannot restore their files.
 		for _, eraseUserData := range []func(*gorm.DB, uuid.UUID) error{
-			wallet.ErasePersonalData,
+			wallet.EraseUserData,
 			support.EraseUserData,
 			audit.EraseUserData,
 			captain.EraseUserData,

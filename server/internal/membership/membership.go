@@ -22,7 +22,6 @@ type Service struct {
 	DB         *gorm.DB
 	Clock      clockwork.Clock
 	Log        *slog.Logger
-	Events     *realtime.Bus
 	Transactor realtime.Transactor
 	Accounts   *account.Service
 	Captains   *captain.Service

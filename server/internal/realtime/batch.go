@@ -25,6 +25,11 @@ func (b *Batch) Notify(recipientID uuid.UUID, notification apigen.Notification) 
 	b.steps = append(b.steps, func(t Transactor) { t.Notifier.Notify(recipientID, notification) })
 }
 
+// CloseSession queues the closing of a revoked session's sockets.
+func (b *Batch) CloseSession(userID, sessionID uuid.UUID) {
+	b.steps = append(b.steps, func(t Transactor) { t.Bus.CloseSession(userID, sessionID) })
+}
+
 // InvalidateUser queues the eviction of userID from the UserCache of every instance.
 func (b *Batch) InvalidateUser(userID uuid.UUID) {
 	b.steps = append(b.steps, func(t Transactor) { t.Bus.send(envelope{RecipientID: userID, IsInvalidation: true}) })

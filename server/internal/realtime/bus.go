@@ -10,6 +10,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"saheli/server/internal/jobs"
 )
 
 const (
@@ -94,17 +96,11 @@ func (b *Bus) send(message envelope) {
 
 // RunPublisher forwards pending events to the other instances until ctx ends.
 func (b *Bus) RunPublisher(ctx context.Context) {
-	ticker := time.NewTicker(notifyInterval)
-	defer ticker.Stop()
-	for ctx.Err() == nil {
-		select {
-		case <-ctx.Done():
-		case <-ticker.C:
-		}
-		if err := b.flush(context.WithoutCancel(ctx)); err != nil {
+	jobs.RepeatFlush(ctx, notifyInterval, func(ctx context.Context) {
+		if err := b.flush(ctx); err != nil {
 			b.log.Error("forwarding events failed", "error", err)
 		}
-	}
+	})
 }
 
 func (b *Bus) flush(ctx context.Context) error {

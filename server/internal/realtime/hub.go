@@ -3,13 +3,16 @@ package realtime
 import (
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 )
 
-// maxSocketsPerUser bounds what one account can hold open. The oldest socket gives way.
+// maxSocketsPerUser bounds what one account can hold open. A further socket closes the oldest.
 const maxSocketsPerUser = 8
+
+const closePollInterval = 10 * time.Millisecond
 
 // Reviewers is the recipient id that addresses every connected reviewer.
 var Reviewers = uuid.Max
@@ -33,8 +36,12 @@ func (h *Hub) ListSessionIDs() []uuid.UUID {
 }
 
 // CloseAll tells every client to reconnect, which sends it to another instance.
+// It returns once every socket is closed and its last frame is handled.
 func (h *Hub) CloseAll() {
-	h.forEachConnection(func(c *connection) { c.close(websocket.CloseGoingAway) })
+	for len(h.ListSessionIDs()) > 0 {
+		h.forEachConnection(func(c *connection) { c.close(websocket.CloseGoingAway) })
+		time.Sleep(closePollInterval)
+	}
 }
 
 func (h *Hub) add(c *connection) {

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"saheli/server/internal/geo"
+	"saheli/server/internal/jobs"
 	"saheli/server/internal/model"
 )
 
@@ -20,17 +21,11 @@ const (
 
 // RunFlusher stores the buffered pings periodically, and once more when ctx ends.
 func (s *Service) RunFlusher(ctx context.Context) {
-	ticker := time.NewTicker(flushInterval)
-	defer ticker.Stop()
-	for ctx.Err() == nil {
-		select {
-		case <-ctx.Done():
-		case <-ticker.C:
-		}
-		if err := s.FlushPings(context.WithoutCancel(ctx)); err != nil {
+	jobs.RepeatFlush(ctx, flushInterval, func(ctx context.Context) {
+		if err := s.FlushPings(ctx); err != nil {
 			s.Log.Error("storing pings failed", "error", err)
 		}
-	}
+	})
 }
 
 // FlushPings returns once every ping received before the call is stored. A

@@ -70,9 +70,9 @@ func Adjust(tx *gorm.DB, captainID uuid.UUID, input apigen.AdjustmentInput, now 
 	return newTransactionView(row), isNew, nil
 }
 
-// ErasePersonalData removes the reasons of a user's adjustments, the only
+// EraseUserData removes the reasons of a user's adjustments, the only
 // personal text in a ledger. The amounts remain.
-func ErasePersonalData(tx *gorm.DB, userID uuid.UUID) error {
+func EraseUserData(tx *gorm.DB, userID uuid.UUID) error {
 	return tx.Model(&model.WalletTransaction{}).
 		Where("captain_id = ? AND type = ?", userID, apigen.TransactionTypeAdjustment).
 		Update("note", nil).Error
