@@ -75,6 +75,7 @@ function createFakeCamera() {
     takeSelfie: jest.fn(async (): Promise<Photo | null> => ({ uri: 'file:///selfie.jpg' })),
     pickPhoto: jest.fn(async (): Promise<Photo | null> => ({ uri: 'file:///photo.jpg' })),
     getPendingPhoto: jest.fn(async (): Promise<Photo | null> => null),
+    deletePhoto: jest.fn(async (_photo: Photo) => {}),
     appendPhoto: jest.fn(async (form: FormData, fieldName: string, photo: Photo) =>
       form.append(fieldName, photo.uri),
     ),

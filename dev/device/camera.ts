@@ -36,6 +36,7 @@ export const camera: CameraAdapter = {
   takeSelfie: async () => drawPortrait('#EDEAE3', '#1F7A55'),
   pickPhoto: async () => drawPortrait('#FDEBF3', '#C43D7A'),
   getPendingPhoto: async () => null,
+  deletePhoto: async () => {},
   async appendPhoto(form, fieldName, photo) {
     const response = await fetch(photo.uri);
     form.append(fieldName, await response.blob(), 'photo.jpg');

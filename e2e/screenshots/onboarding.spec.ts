@@ -67,7 +67,8 @@ for (const [status, phone, action] of [
     const app = await openApp({ phone });
     await openTab(app.page, t('shell.tabs.Profile'));
     await pressButton(app.page, t('onboarding.title'));
-    await expect(app.page.getByText(t(`onboarding.outcomes.${status}.title`))).toBeVisible();
+    const name = t(`onboarding.outcomes.${status}.title`);
+    await expect(app.page.getByRole('heading', { name })).toBeVisible();
     await capture(app, `onboarding-${status}`);
 
     await pressButton(app.page, t(action));

@@ -62,7 +62,8 @@ export function useDraftForm<Values extends Partial<DraftFields>, Output extends
   useEffect(() => saveDraftFields(values as Values), [values]);
   useEffect(() => {
     if (refusal) {
-      setError(refusal.field as Path<Values>, { type: 'server', message: refusal.message });
+      const error = { type: 'server', message: refusal.message };
+      setError(refusal.field as Path<Values>, error, { shouldFocus: true });
     }
   }, [refusal, setError]);
 

@@ -4,7 +4,11 @@ import { AppState } from 'react-native';
 
 import { setApiUrl } from '../api/client';
 import type { PlatformAdapters } from '../services/adapters';
-import { persistDraftCnic, restoreDraftCnic } from '../store/applicationDraftStore';
+import {
+  deleteReplacedPhotos,
+  persistDraftCnic,
+  restoreDraftCnic,
+} from '../store/applicationDraftStore';
 import { hydrateStores } from '../store/createStore';
 import { persistSession, restoreSession } from '../store/sessionStore';
 import { useSettingsStore } from '../store/settingsStore';
@@ -15,7 +19,10 @@ function subscribeToForeground(listener: (isForeground: boolean) => void) {
 }
 
 /** Connects the data layer to the phone and loads stored data. Returns true once it is loaded. */
-export function useStartup({ network, secureStorage }: PlatformAdapters, apiUrl: string): boolean {
+export function useStartup(
+  { camera, network, secureStorage }: PlatformAdapters,
+  apiUrl: string,
+): boolean {
   const [isStarted, setIsStarted] = useState(false);
 
   useEffect(() => {
@@ -37,6 +44,8 @@ export function useStartup({ network, secureStorage }: PlatformAdapters, apiUrl:
     () => (isStarted ? persistDraftCnic(secureStorage) : undefined),
     [isStarted, secureStorage],
   );
+
+  useEffect(() => deleteReplacedPhotos(camera), [camera]);
 
   return isStarted;
 }

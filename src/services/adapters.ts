@@ -50,6 +50,8 @@ export type CameraAdapter = PermissionAdapter & {
   /** Returns, once, the photo that was taken while Android had killed the app. */
   getPendingPhoto: () => Promise<Photo | null>;
   appendPhoto: (form: FormData, fieldName: string, photo: Photo) => Promise<void>;
+  /** Removes the app's copy of a photo, and never a file of the photo library. */
+  deletePhoto: (photo: Photo) => Promise<void>;
 };
 
 /** Every method may reject, for example after a reinstall. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 
 import type { Schemas } from '../api/types';
-import type { SecureStorageAdapter, Unsubscribe } from '../services/adapters';
+import type { CameraAdapter, SecureStorageAdapter, Unsubscribe } from '../services/adapters';
 import { formatApplicationFields } from '../utils/applicationInput';
 import { VEHICLE_TYPES } from '../utils/vehicleTypes';
 import { createPersistedStore, createUserStore } from './createStore';
@@ -118,6 +118,18 @@ export function persistDraftCnic(secureStorage: SecureStorageAdapter): Unsubscri
         ? secureStorage.setItem(CNIC_KEY, cnic)
         : secureStorage.removeItem(CNIC_KEY);
       write.catch(console.warn);
+    }
+  });
+}
+
+/** Deletes the file of a photo once it leaves the draft, as on submission or sign-out. */
+export function deleteReplacedPhotos(camera: CameraAdapter): Unsubscribe {
+  return useApplicationDraftStore.subscribe((draft, previous) => {
+    for (const kind of ['photo', 'selfie'] as const) {
+      const uri = previous[kind]?.uri;
+      if (uri && uri !== draft[kind]?.uri) {
+        camera.deletePhoto({ uri }).catch(console.warn);
+      }
     }
   });
 }

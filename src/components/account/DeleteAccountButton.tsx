@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,13 +37,7 @@ export function DeleteAccountButton() {
         label={t('account.delete.action')}
         onPress={() => setIsOpen(true)}
       />
-      <Dialog
-        visible={isOpen}
-        icon={Trash}
-        tone="failed"
-        title={t('account.delete.title')}
-        onClose={closeDialog}
-      >
+      <Dialog visible={isOpen} title={t('account.delete.title')} onClose={closeDialog}>
         <DeletionPolicy />
         <FieldError message={error ? getErrorMessage(error) : undefined} />
         <Button

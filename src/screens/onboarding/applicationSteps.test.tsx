@@ -171,6 +171,15 @@ describe('draft', () => {
     expect(await secureStorage.getItem('applicationCnic')).toBeNull();
   });
 
+  it('deletes its photos from the phone once it is submitted', async () => {
+    const { camera } = await openDraftAt('ApplicationSummary');
+
+    await pressButton('Send for review');
+
+    await screen.findByText('Your application is pending');
+    expect(camera.deletePhoto.mock.calls).toEqual([[{ uri: 'file:///selfie.jpg' }]]);
+  });
+
   it('is discarded after a confirmation', async () => {
     const { secureStorage } = await openProfileStep();
     await fillFields(PROFILE);

@@ -4,7 +4,12 @@ import { camera } from './camera';
 
 const mockSaveImage = jest.fn(async () => ({ uri: 'file:///resized.jpg' }));
 const mockResize = jest.fn(() => ({ renderAsync: async () => ({ saveAsync: mockSaveImage }) }));
+const mockDeleteFile = jest.fn();
 
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: { uri: 'file:///cache/' } },
+  File: jest.fn((uri: string) => ({ delete: () => mockDeleteFile(uri) })),
+}));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: { manipulate: () => ({ resize: mockResize }) },
@@ -17,7 +22,10 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 function buildResult(width: number): ImagePicker.ImagePickerResult {
-  return { canceled: false, assets: [{ uri: 'file:///original.heic', width, height: width }] };
+  return {
+    canceled: false,
+    assets: [{ uri: 'file:///cache/original.heic', width, height: width }],
+  };
 }
 
 it('takes the selfie with the front camera and converts it to JPEG', async () => {
@@ -40,6 +48,21 @@ it.each([
   await camera.pickPhoto();
 
   expect(mockResize).toHaveBeenCalledWith({ width: expected });
+});
+
+it('deletes the full-size copy after converting it', async () => {
+  mockDeleteFile.mockClear();
+  jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue(buildResult(4000));
+
+  await camera.takeSelfie();
+
+  expect(mockDeleteFile.mock.calls).toEqual([['file:///cache/original.heic']]);
+});
+
+it('never deletes a file outside the cache of the app', async () => {
+  await camera.deletePhoto({ uri: 'file:///pictures/family.jpg' });
+
+  expect(mockDeleteFile).not.toHaveBeenCalledWith('file:///pictures/family.jpg');
 });
 
 it('returns no photo when she cancels', async () => {

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -6,6 +7,12 @@ import { createPermissionAdapter } from './permission';
 
 const MAXIMUM_WIDTH = 1280;
 const JPEG_QUALITY = 0.8;
+
+async function deletePhoto({ uri }: Photo) {
+  if (uri.startsWith(Paths.cache.uri)) {
+    new File(uri).delete();
+  }
+}
 
 /** Converts any camera format to a JPEG that is small enough for a weak network. */
 async function toPhoto({ assets }: ImagePicker.ImagePickerResult): Promise<Photo | null> {
@@ -17,6 +24,7 @@ async function toPhoto({ assets }: ImagePicker.ImagePickerResult): Promise<Photo
   const width = Math.min(asset.width || MAXIMUM_WIDTH, MAXIMUM_WIDTH);
   const image = await ImageManipulator.manipulate(asset.uri).resize({ width }).renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  await deletePhoto(asset).catch(console.warn);
   return { uri };
 }
 
@@ -47,4 +55,6 @@ export const camera: CameraAdapter = {
     const file = { uri, name: 'photo.jpg', type: 'image/jpeg' };
     form.append(fieldName, file as unknown as Blob);
   },
+
+  deletePhoto,
 };

@@ -42,7 +42,7 @@ export const onboarding: typeof english = {
   },
   vehicle: {
     type: 'گاڑی کی قسم',
-    example: 'مثلاً {{value}}',
+    example: '\u2067مثلاً {{value}}\u2069',
     make: 'کمپنی',
     model: 'ماڈل',
     colour: 'رنگ',
