@@ -2,6 +2,7 @@
 package test
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
@@ -24,6 +25,7 @@ import (
 	"saheli/server/internal/database"
 	"saheli/server/internal/payment"
 	"saheli/server/internal/realtime"
+	"saheli/server/internal/sms"
 	"saheli/server/test/apiclient"
 	"saheli/server/test/fixture"
 	"saheli/server/test/testdb"
@@ -41,6 +43,8 @@ type testEnv struct {
 
 	fakeProvider    *fixture.WalletProvider
 	walletProviders payment.Providers
+	// smsSender replaces sms as the sender of an instance.
+	smsSender sms.Sender
 	// logHandler replaces the default, which writes warnings to the test output.
 	logHandler slog.Handler
 
@@ -90,7 +94,7 @@ func (env *testEnv) startInstance(t *testing.T) *testEnv {
 		DB:          instance.db,
 		Clock:       env.clock,
 		Log:         log,
-		SMS:         env.sms,
+		SMS:         cmp.Or[sms.Sender](env.smsSender, env.sms),
 		NewNotifier: realtime.NewSocketNotifier,
 
 		WalletProviders: env.walletProviders,

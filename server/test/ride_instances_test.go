@@ -10,12 +10,15 @@ import (
 	"saheli/server/internal/apigen"
 )
 
+// listenConnectionCondition selects, in pg_stat_activity, the LISTEN connections of the test's own database.
+const listenConnectionCondition = "datname = current_database() AND state = 'idle' AND query ILIKE 'listen%'"
+
 // startListeningPair returns two instances on one database, once both receive each other's events.
 func startListeningPair(t *testing.T) (first, second *testEnv) {
 	first = newTestEnv(t)
 	second = first.startInstance(t)
 	waitUntil(t, "both instances listen", func() bool {
-		return first.countRows(t, "pg_stat_activity", "datname = current_database() AND state = 'idle' AND query ILIKE 'listen%'") == 2
+		return first.countRows(t, "pg_stat_activity", listenConnectionCondition) == 2
 	})
 	return first, second
 }

@@ -14,7 +14,7 @@ func TestSignOutRevokesTheToken(t *testing.T) {
 
 	require.NoError(t, passenger.call(t, "DELETE", "/auth/sessions/current", nil))
 
-	requireRefusal(t, passenger.call(t, "GET", "/me", nil), "UNAUTHENTICATED")
+	requireTokenRefusal(t, passenger)
 }
 
 func TestSignOutClosesTheSocketsOfItsSession(t *testing.T) {
