@@ -50,13 +50,16 @@ for (const { title, language, isMapAvailable } of RIDES) {
       });
 
       await test.step('both see the same code, and the passenger follows the captain', async () => {
-        const eta = passenger.page.getByRole('timer');
-        await expect(eta).toContainText('3');
+        const getEta = (minutes: number) =>
+          passenger.page.getByRole('timer', {
+            name: t('trip.eta', { duration: t('common.units.minutes', { minutes }) }),
+          });
+        await expect(getEta(3)).toBeVisible();
         const code = await server.queryDatabase(`SELECT code FROM trips WHERE ended_at IS NULL`);
         await expect(passenger.page.getByText(code)).toBeVisible();
         await expect(captain.page.getByText(code)).toBeVisible();
         await captain.setDevice({ position: PICKUP });
-        await expect(eta).toContainText('1');
+        await expect(getEta(1)).toBeVisible();
       });
 
       await test.step('the captain passes each stage', async () => {

@@ -9,7 +9,7 @@ export const bonuses: typeof english = {
   phases: { upcoming: 'آنے والا', active: 'جاری', ended: 'ختم' },
   notPaid: 'ابھی کسی کو نہیں ملا',
   paidCount_one: '{{count}} کپتان کو ملا',
-  paidCount_other: '{{count}} کپتان کو ملا',
+  paidCount_other: '{{count}} کپتانوں کو ملا',
   empty: {
     title: 'ابھی کوئی بونس نہیں',
     message: 'سفروں کی تعداد اور انعام طے کریں۔ جو کپتان ہدف پورا کرے گی اسے رقم مل جائے گی۔',
