@@ -16,24 +16,15 @@ import (
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	"gorm.io/gorm/logger"
 
 	"saheli/server/internal/config"
 	"saheli/server/migrations"
 )
 
 const (
-	connectTimeout     = 5 * time.Second
-	maxIdleTime        = 30 * time.Second
-	slowQueryThreshold = time.Second
+	connectTimeout = 5 * time.Second
+	maxIdleTime    = 30 * time.Second
 )
-
-func init() {
-	// Scan logs through a recorder that ignores ParameterizedQueries.
-	logger.RecorderParamsFilter = func(_ context.Context, sql string, _ ...any) (string, []any) {
-		return sql, nil
-	}
-}
 
 // Open returns a bounded pool whose statements time out, and whose logs contain no values.
 func Open(settings config.Database, clock clockwork.Clock, log *slog.Logger) (*gorm.DB, error) {
@@ -47,7 +38,7 @@ func Open(settings config.Database, clock clockwork.Clock, log *slog.Logger) (*g
 	// Compiling a query takes longer than running any of ours.
 	connection.RuntimeParams["jit"] = "off"
 
-	pool := stdlib.OpenDB(*connection)
+	pool := stdlib.OpenDB(*connection, stdlib.OptionAfterConnect(registerUUIDEncoding))
 	pool.SetMaxOpenConns(settings.MaxConnections)
 	pool.SetMaxIdleConns(settings.MaxConnections)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -55,12 +46,7 @@ func Open(settings config.Database, clock clockwork.Clock, log *slog.Logger) (*g
 	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		NowFunc:                clock.Now,
 		SkipDefaultTransaction: true,
-		Logger: logger.NewSlogLogger(log, logger.Config{
-			LogLevel:                  logger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			ParameterizedQueries:      true,
-			IgnoreRecordNotFoundError: true,
-		}),
+		Logger:                 newQueryLogger(log),
 	})
 }
 

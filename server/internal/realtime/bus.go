@@ -18,7 +18,7 @@ const (
 	notifyChannel  = "saheli_events"
 	notifyInterval = 10 * time.Millisecond
 	notifyTimeout  = 5 * time.Second
-	// maxBatchBytes leaves room for the JSON wrapper within NOTIFY's 8,000 bytes.
+	// maxBatchBytes leaves room for the instance id within NOTIFY's 8,000 bytes.
 	maxBatchBytes    = 7800
 	envelopeOverhead = 100
 	// maxPendingCount bounds memory while the database is unreachable.
@@ -33,12 +33,6 @@ type envelope struct {
 	IsInvalidation   bool            `json:"c,omitempty"`
 }
 
-// batch is the payload of one NOTIFY.
-type batch struct {
-	InstanceID uuid.UUID  `json:"i"`
-	Envelopes  []envelope `json:"e"`
-}
-
 // UserCache is an instance's in-memory copy of data about users.
 type UserCache interface {
 	Evict(userID uuid.UUID)
@@ -51,7 +45,7 @@ type Bus struct {
 	hub        *Hub
 	cache      UserCache
 	log        *slog.Logger
-	instanceID uuid.UUID
+	instanceID string
 
 	mutex   sync.Mutex
 	pending []envelope
@@ -59,7 +53,7 @@ type Bus struct {
 
 // NewBus returns a bus that reaches other instances while RunPublisher and RunListener run.
 func NewBus(db *gorm.DB, hub *Hub, cache UserCache, log *slog.Logger) *Bus {
-	return &Bus{db: db, hub: hub, cache: cache, log: log, instanceID: uuid.New()}
+	return &Bus{db: db, hub: hub, cache: cache, log: log, instanceID: uuid.NewString()}
 }
 
 // Publish sends event to a user id or to Reviewers without blocking. Call it
@@ -114,11 +108,12 @@ func (b *Bus) flush(ctx context.Context) error {
 
 	var payloads []string
 	for _, group := range splitBySize(envelopes) {
-		payload, err := json.Marshal(batch{InstanceID: b.instanceID, Envelopes: group})
+		payload, err := json.Marshal(group)
 		if err != nil {
 			return fmt.Errorf("encode batch: %w", err)
 		}
-		payloads = append(payloads, string(payload))
+		// The prefix lets this instance skip its own batch without decoding it.
+		payloads = append(payloads, b.instanceID+" "+string(payload))
 	}
 	ctx, cancel := context.WithTimeout(ctx, notifyTimeout)
 	defer cancel()

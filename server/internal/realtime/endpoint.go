@@ -25,7 +25,6 @@ const (
 	frameBurst        = 100
 
 	authTimeout = 10 * time.Second
-	readTimeout = 60 * time.Second
 )
 
 var errMalformedFrame = apperror.ErrInvalidInput.WithMessage("frame is not a client event")
@@ -88,13 +87,15 @@ func (e *Endpoint) ServeHTTP(writer http.ResponseWriter, request *http.Request) 
 	c := newConnection(socket, identity)
 	c.enqueue(encodeEvent(Event{Type: "auth.ok", Data: apigen.ClockPayload{ServerTime: e.Clock.Now()}}))
 	e.Hub.add(c)
-	go c.writeFrames()
 	go e.readFrames(c)
 }
 
 func (e *Endpoint) authenticate(ctx context.Context, socket *websocket.Conn) (Identity, error) {
-	content, err := readFrame(socket, authTimeout)
-	if err != nil {
+	if err := socket.SetReadDeadline(time.Now().Add(authTimeout)); err != nil {
+		return Identity{}, err
+	}
+	_, content, err := socket.ReadMessage()
+	if err := errors.Join(err, socket.SetReadDeadline(time.Time{})); err != nil {
 		return Identity{}, err
 	}
 	var frame clientFrame
@@ -107,14 +108,18 @@ func (e *Endpoint) authenticate(ctx context.Context, socket *websocket.Conn) (Id
 
 func (e *Endpoint) readFrames(c *connection) {
 	defer e.Hub.remove(c)
-	c.socket.SetPongHandler(func(string) error { return c.socket.SetReadDeadline(time.Now().Add(readTimeout)) })
+	c.socket.SetPongHandler(func(string) error {
+		c.recordRead()
+		return nil
+	})
 	limiter := rate.NewLimiter(framesPerSecond, frameBurst)
 	for {
-		content, err := readFrame(c.socket, readTimeout)
+		_, content, err := c.socket.ReadMessage()
 		if err != nil {
 			c.close(websocket.CloseGoingAway)
 			return
 		}
+		c.recordRead()
 		if !limiter.Allow() {
 			c.close(websocket.ClosePolicyViolation)
 			return
@@ -146,12 +151,4 @@ func (e *Endpoint) handleFrame(c *connection, content []byte) error {
 	default:
 		return errMalformedFrame
 	}
-}
-
-func readFrame(socket *websocket.Conn, timeout time.Duration) ([]byte, error) {
-	if err := socket.SetReadDeadline(time.Now().Add(timeout)); err != nil {
-		return nil, err
-	}
-	_, content, err := socket.ReadMessage()
-	return content, err
 }

@@ -44,6 +44,11 @@ func (h *Hub) CloseAll() {
 	}
 }
 
+// CheckLiveness pings the sockets that are silent at the wall-clock time now, and closes those that stay silent.
+func (h *Hub) CheckLiveness(now time.Time) {
+	h.forEachConnection(func(c *connection) { c.checkLiveness(now) })
+}
+
 func (h *Hub) add(c *connection) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()

@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -34,14 +35,15 @@ type notificationHandler struct {
 }
 
 func (h notificationHandler) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
-	var received batch
-	if err := json.Unmarshal([]byte(notification.Payload), &received); err != nil {
-		return fmt.Errorf("decode batch: %w", err)
-	}
-	if received.InstanceID == h.bus.instanceID {
+	senderID, payload, _ := strings.Cut(notification.Payload, " ")
+	if senderID == h.bus.instanceID {
 		return nil
 	}
-	for _, message := range received.Envelopes {
+	var envelopes []envelope
+	if err := json.Unmarshal([]byte(payload), &envelopes); err != nil {
+		return fmt.Errorf("decode batch: %w", err)
+	}
+	for _, message := range envelopes {
 		h.bus.deliver(message)
 	}
 	return nil

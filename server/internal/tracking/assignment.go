@@ -23,19 +23,22 @@ type assignment struct {
 }
 
 type assignmentEntry struct {
-	load      func() (assignment, error)
 	expiresAt time.Time
+	// loading guards current and err.
+	loading sync.WaitGroup
+	current assignment
+	err     error
 }
 
 // AssignmentCache saves a query per ping. It implements realtime.UserCache.
 type AssignmentCache struct {
 	mutex   sync.Mutex
-	entries map[uuid.UUID]assignmentEntry
+	entries map[uuid.UUID]*assignmentEntry
 }
 
 // NewAssignmentCache returns an empty cache.
 func NewAssignmentCache() *AssignmentCache {
-	return &AssignmentCache{entries: map[uuid.UUID]assignmentEntry{}}
+	return &AssignmentCache{entries: map[uuid.UUID]*assignmentEntry{}}
 }
 
 // Evict makes the next ping of captainID read the database.
@@ -55,27 +58,26 @@ func (c *AssignmentCache) Clear() {
 func (c *AssignmentCache) get(db *gorm.DB, captainID uuid.UUID, now time.Time) (assignment, error) {
 	c.mutex.Lock()
 	entry := c.entries[captainID]
-	if !now.Before(entry.expiresAt) {
+	if entry == nil || !now.Before(entry.expiresAt) {
 		// The entry is stored before its query runs, so an eviction during the query discards the result.
-		entry = assignmentEntry{
-			load:      sync.OnceValues(func() (assignment, error) { return loadAssignment(db, captainID) }),
-			expiresAt: now.Add(assignmentLifetime),
-		}
+		entry = &assignmentEntry{expiresAt: now.Add(assignmentLifetime)}
 		c.entries[captainID] = entry
+		// A query would double the stack of the socket's long-lived goroutine.
+		entry.loading.Go(func() { entry.current, entry.err = loadAssignment(db, captainID) })
 	}
 	c.mutex.Unlock()
 
-	current, err := entry.load()
-	if err != nil {
+	entry.loading.Wait()
+	if entry.err != nil {
 		c.Evict(captainID)
 	}
-	return current, err
+	return entry.current, entry.err
 }
 
 func (c *AssignmentCache) evictExpired(now time.Time) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	maps.DeleteFunc(c.entries, func(_ uuid.UUID, entry assignmentEntry) bool { return !now.Before(entry.expiresAt) })
+	maps.DeleteFunc(c.entries, func(_ uuid.UUID, entry *assignmentEntry) bool { return !now.Before(entry.expiresAt) })
 }
 
 // InvalidateAssignment must follow each change to a captain's availability or active trip.

@@ -75,8 +75,7 @@ func insertPings(db *gorm.DB, pings []model.LocationPing, statement string) erro
 	if count == 0 {
 		return nil
 	}
-	// The driver encodes [16]byte in binary, but uuid.UUID through its text form.
-	captainIDs, tripIDs := make([][16]byte, count), make([][16]byte, count)
+	captainIDs, tripIDs := make([]uuid.UUID, count), make([]uuid.UUID, count)
 	lats, lngs, headings := make([]float64, count), make([]float64, count), make([]float64, count)
 	cells, times := make([]int32, count), make([]time.Time, count)
 	for index, ping := range pings {
