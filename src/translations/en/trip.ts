@@ -19,7 +19,7 @@ export const trip = {
   passenger: {
     heading: {
       title: '{{name}} is on her way',
-      subtitle: 'Meet her at {{place}}',
+      subtitle: 'Pickup: {{place}}',
     },
     arrived: {
       title: '{{name}} has arrived',
