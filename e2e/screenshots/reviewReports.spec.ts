@@ -89,9 +89,7 @@ test('case view', async ({ server, openApp, openApi, t, capture }) => {
   await capture(app, 'review-case-sos');
 
   await getButton(t('review.take.action')).click();
-  const replyField = page.getByRole('textbox', {
-    name: t('review.answer.label', { name: 'Ayesha' }),
-  });
+  const replyField = page.getByRole('textbox', { name: t('review.answer.label') });
   await replyField.fill('We can see your trip and are calling you now.');
   await page.getByRole('button', { name: t('common.send'), exact: true }).click();
   await passenger.post(`/reports/${alert.id}/replies`, { id: randomUUID(), body: 'Please hurry.' });

@@ -15,7 +15,7 @@ import { Button } from '../Button';
 import { Checkbox } from '../Checkbox';
 import { confirmAction } from '../ConfirmDialog';
 import { MessageComposer } from '../MessageComposer';
-import { getShortUserName, getUserName } from './reviewLabels';
+import { getUserName } from './reviewLabels';
 import { useTakeReport } from './useTakeReport';
 
 type CaseFooterProps = { summary: Schemas['ReviewReport'] };
@@ -62,7 +62,7 @@ export function CaseFooter({ summary }: CaseFooterProps) {
   return <AnswerComposer summary={summary} />;
 }
 
-function AnswerComposer({ summary: { report, author } }: CaseFooterProps) {
+function AnswerComposer({ summary: { report } }: CaseFooterProps) {
   const { t } = useTranslation();
   const draft = useReportDraftStore((drafts) => drafts.replies[report.id]);
   const answer = useAnswerReportMutation(report.id);
@@ -72,7 +72,7 @@ function AnswerComposer({ summary: { report, author } }: CaseFooterProps) {
     <View>
       <Checkbox label={t('review.answer.close')} checked={shouldClose} onChange={setShouldClose} />
       <MessageComposer
-        label={t('review.answer.label', { name: getShortUserName(author) })}
+        label={t('review.answer.label')}
         value={draft?.body ?? ''}
         onChangeText={(body) => saveReplyDraft(report.id, body)}
         onSend={(body) => draft && answer.mutate({ id: draft.id, body, close: shouldClose })}

@@ -21,7 +21,6 @@ import { TripTimeline } from '../rides/TripTimeline';
 import { Row } from '../Row';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
-import { showToast } from '../Toast';
 import { CaseChatSheet } from './CaseChatSheet';
 import { CaseMap } from './CaseMap';
 import { ReasonDialog } from './ReasonDialog';
@@ -126,9 +125,7 @@ function TripActions({ reportId, trip }: { reportId: string; trip: Trip }) {
         title={t('review.endTrip.title')}
         message={t('review.endTrip.message')}
         confirmLabel={t('review.endTrip.confirm')}
-        onSubmit={(reason) =>
-          endTrip.mutateAsync(reason).then(() => showToast(t('review.endTrip.done')))
-        }
+        onSubmit={(reason) => endTrip.mutateAsync(reason)}
         onClose={closeOverlay}
       />
     </>

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useSuspensionMutation } from '../../api/reviewUsers';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { showToast } from '../Toast';
 import { ReasonDialog } from './ReasonDialog';
 
 type SuspensionAction = 'suspend' | 'reinstate';
@@ -38,12 +37,6 @@ export function SuspensionControl({
   const mutation = useSuspensionMutation(userId, action);
   const icon = action === 'suspend' ? Ban : UserRoundCheck;
 
-  async function submitAction(reason: string) {
-    await mutation.mutateAsync({ reason, reportId });
-    await onChanged?.();
-    showToast(t(`review.${action}.done`, { name }));
-  }
-
   return (
     <>
       {suspensionReason !== undefined && (
@@ -69,7 +62,7 @@ export function SuspensionControl({
         title={t(`review.${action}.title`, { name })}
         message={t(`review.${action}.message`)}
         confirmLabel={t(`review.${action}.action`)}
-        onSubmit={submitAction}
+        onSubmit={(reason) => mutation.mutateAsync({ reason, reportId })}
         onClose={() => setOpenAction(undefined)}
       />
     </>

@@ -68,7 +68,7 @@ describe('report', () => {
     await renderCase();
 
     await pressButton('Take report');
-    await fillField('Reply to Ayesha', 'Sana has your wallet.');
+    await fillField('Reply to her', 'Sana has your wallet.');
     await userEvent.press(screen.getByRole('checkbox', { name: /Close the report/ }));
     await pressButton('Send');
 
@@ -80,7 +80,7 @@ describe('report', () => {
     assignReport(REVIEWER);
     fakeApi.fail('post', '/review/reports/{id}/replies', 'NETWORK');
     await renderCase();
-    await fillField('Reply to Ayesha', 'We are on it.');
+    await fillField('Reply to her', 'We are on it.');
 
     await pressButton('Send');
     await screen.findByRole('button', { name: 'Send', disabled: false });
@@ -94,7 +94,7 @@ describe('report', () => {
   it('takes a report back only after a confirmation, with her draft intact', async () => {
     assignReport(REVIEWER);
     await renderCase();
-    await fillField('Reply to Ayesha', 'We are on it.');
+    await fillField('Reply to her', 'We are on it.');
     assignReport(OTHER_REVIEWER);
     await fakeSocket.emit('review.updated', {});
 
@@ -102,7 +102,7 @@ describe('report', () => {
     expect(fakeApi.getRequests('post', '/review/reports/{id}/take')).toEqual([]);
     await pressButton('Yes, take over');
 
-    expect(await screen.findByLabelText('Reply to Ayesha')).toHaveDisplayValue('We are on it.');
+    expect(await screen.findByLabelText('Reply to her')).toHaveDisplayValue('We are on it.');
     expect(fakeApi.getRequests('post', '/review/reports/{id}/take')[0]?.body.takeOver).toBe(true);
   });
 

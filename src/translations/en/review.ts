@@ -55,7 +55,7 @@ export const review = {
     confirm: 'Yes, take over',
   },
   answer: {
-    label: 'Reply to {{name}}',
+    label: 'Reply to her',
     close: 'Close the report with this reply',
     closedNotice: 'This report is closed. It reopens if she replies within 7 days.',
   },
@@ -81,7 +81,6 @@ export const review = {
     title: 'End this trip?',
     message: 'Both of them see that support ended it. No fare or commission is owed.',
     confirm: 'End trip',
-    done: 'The trip has ended.',
   },
   party: {
     author: 'Reported by',
@@ -120,14 +119,12 @@ export const review = {
     title: 'Suspend {{name}}?',
     message:
       'She cannot book or drive, but a trip in progress continues. She reads this reason, so do not say who reported her.',
-    done: '{{name}} is suspended.',
   },
   reinstate: {
     action: 'Reinstate account',
     label: 'Reinstate {{name}}',
     title: 'Reinstate {{name}}?',
     message: 'She can use Saheli again at once. Only reviewers read this reason.',
-    done: '{{name}} can use Saheli again.',
   },
   audit: {
     title: 'Audit trail',
