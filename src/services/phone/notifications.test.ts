@@ -4,6 +4,7 @@ import { notifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  getPermissionsAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -29,6 +30,18 @@ it('shows a notification at once on a high-importance channel', async () => {
     content: { title: 'Title', body: 'Body', data: DATA, sound: true },
     trigger: { channelId: 'rides' },
   });
+});
+
+it.each([
+  { input: { granted: false, canAskAgain: true, status: 'denied' }, expected: 'undetermined' },
+  { input: { granted: false, canAskAgain: false, status: 'denied' }, expected: 'blocked' },
+  { input: { granted: true, canAskAgain: true, status: 'granted' }, expected: 'granted' },
+])('reports the permission of Android 13 as $expected', async ({ input, expected }) => {
+  jest
+    .mocked(Notifications.getPermissionsAsync)
+    .mockResolvedValue(input as Notifications.NotificationPermissionsStatus);
+
+  expect(await notifications.getPermission()).toBe(expected);
 });
 
 it('reports a tap', () => {

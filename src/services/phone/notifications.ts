@@ -15,11 +15,17 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/**
+ * Android 13 and later report `denied` before the first request, so a permission that can still be
+ * requested counts as undetermined. The system shows its dialog at most twice.
+ */
+async function readPermission() {
+  const response = await Notifications.getPermissionsAsync();
+  return response.canAskAgain ? { ...response, status: 'undetermined' } : response;
+}
+
 export const notifications: NotificationsAdapter = {
-  ...createPermissionAdapter(
-    Notifications.getPermissionsAsync,
-    Notifications.requestPermissionsAsync,
-  ),
+  ...createPermissionAdapter(readPermission, Notifications.requestPermissionsAsync),
 
   async show({ id, title, body, data }, channelName) {
     // Creates or renames the Android channel, and does nothing on iOS.
