@@ -45,7 +45,7 @@ function SignedInNavigator() {
   );
 }
 
-/** Shown when the phone has a token but no stored state, as after a reinstall on iOS. */
+/** Shown when the phone has a token but no stored state that it can read. */
 function FirstStateScreen({ query }: { query: ReturnType<typeof useStateQuery> }) {
   const { t } = useTranslation();
   const { signOut, isPending } = useSignOut();

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 import { secureStorage } from './secureStorage';
@@ -26,4 +27,12 @@ it('keeps a value readable behind the lock screen, on this phone only', async ()
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('token', 'secret', {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
+});
+
+it('deletes a value that the keychain kept from an earlier installation', async () => {
+  await secureStorage.setItem('token', 'secret');
+  await AsyncStorage.clear();
+
+  expect(await secureStorage.getItem('token')).toBeNull();
+  expect(await SecureStore.getItemAsync('token')).toBeNull();
 });
