@@ -58,7 +58,9 @@ export function MapboxView(props: MapViewProps) {
 
   return (
     <MapView
-      style={StyleSheet.absoluteFill}
+      style={styles.map}
+      // A static map sits in a rounded, scrolling card, and Android cannot clip a SurfaceView.
+      surfaceView={isInteractive}
       styleURL={StyleURL.Street}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -75,9 +77,16 @@ export function MapboxView(props: MapViewProps) {
         {...cameraStop}
         defaultSettings={cameraStop}
         animationMode="easeTo"
-        animationDuration={animationDurationMs}
+        // Android completes a stop without a center with the current one, so an animation would
+        // pull the map back to where the drag started.
+        animationDuration={camera ? animationDurationMs : 0}
       />
       {children}
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Mapbox offsets markers and ornaments from the left edge, which a right-to-left layout breaks.
+  map: { ...StyleSheet.absoluteFill, direction: 'ltr' },
+});

@@ -70,6 +70,12 @@ it('centers the camera in the padded area', () => {
   });
 });
 
+it('does not animate the camera while the user drags the map', () => {
+  renderMap({ camera: null });
+
+  expect(getProps(Mapbox.Camera).animationDuration).toBe(0);
+});
+
 it('keeps the logo and the attribution above the sheet', () => {
   renderMap();
 
