@@ -2,10 +2,17 @@ import { useEffect } from 'react';
 
 import { createPingSender } from '../realtime/pings';
 import { useServerEvent } from '../realtime/serverEvents';
+import type { LocationAdapter } from '../services/adapters';
 import { usePlatform } from '../services/PlatformContext';
 import { useServerState } from '../store/serverStateStore';
 import { i18n } from '../translations';
 import { useLocationAccess } from './useLocationAccess';
+import { useOnForeground } from './useOnForeground';
+
+function startPings(location: LocationAdapter) {
+  const notice = { title: i18n.t('captain.tracking.title'), body: i18n.t('captain.tracking.body') };
+  return location.startTracking(notice, createPingSender()).catch(console.warn);
+}
 
 /** Sends pings, also from the background, while she is an online captain or drives a trip. */
 export function useCaptainTracking() {
@@ -20,13 +27,12 @@ export function useCaptainTracking() {
     if (!shouldTrack) {
       return undefined;
     }
-    const notice = {
-      title: i18n.t('captain.tracking.title'),
-      body: i18n.t('captain.tracking.body'),
-    };
-    const started = location.startTracking(notice, createPingSender()).catch(console.warn);
+    const started = startPings(location);
     return () => void started.then(location.stopTracking).catch(console.warn);
   }, [shouldTrack, location]);
+
+  // Android refuses to start the service behind a permission dialog or a locked screen.
+  useOnForeground(() => shouldTrack && void startPings(location));
 
   useServerEvent('offer.accepted', () => {
     if (isWorking) {

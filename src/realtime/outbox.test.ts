@@ -1,11 +1,12 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { fakeApi, handleFakeRequest } from '../../test/fakeApi';
-import { buildMessage, buildReport } from '../../test/fixtures';
+import { buildMessage, buildReport, PICKUP } from '../../test/fixtures';
 import { httpClient } from '../api/client';
 import { clearUserData } from '../store/createStore';
 import { useOutboxStore } from '../store/outboxStore';
 import { enqueueOutboxItem, startOutbox } from './outbox';
+import { createPingSender } from './pings';
 
 const MESSAGES = '/trips/{id}/messages';
 const SOS = '/trips/{id}/sos';
@@ -29,6 +30,7 @@ beforeEach(() => {
 
 afterEach(() => {
   stopOutbox();
+  focusManager.setFocused(undefined);
   jest.useRealTimers();
 });
 
@@ -58,6 +60,20 @@ it.each(['NETWORK', 'INTERNAL', 'UNAVAILABLE', 'RATE_LIMITED'] as const)(
     expect(getItems()).toEqual([]);
   },
 );
+
+it('retries on a location fix in the background, where the retry timer is paused', async () => {
+  focusManager.setFocused(false);
+  fakeApi.fail('post', MESSAGES, 'NETWORK');
+  enqueueMessage('first');
+  await jest.advanceTimersByTimeAsync(0);
+  acceptMessages();
+  fakeApi.on('post', '/captain/pings', undefined);
+
+  createPingSender()({ ...PICKUP, heading: 0, accuracyM: 10, timestamp: Date.now() });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getItems()).toEqual([]);
+});
 
 it('holds later items while an earlier one is being retried', async () => {
   fakeApi.fail('post', MESSAGES, 'NETWORK');

@@ -99,6 +99,13 @@ export function flushOutbox() {
   workers.forEach((sendNextItem) => void sendNextItem());
 }
 
+/** Android pauses the retry timer in the background, so fixes and server events call this. */
+export function flushOutboxInBackground() {
+  if (!focusManager.isFocused()) {
+    flushOutbox();
+  }
+}
+
 /** Persists `item`, starts sending it, and returns its id. */
 export function enqueueOutboxItem(item: NewOutboxItem): string {
   const id = randomUUID();

@@ -3,6 +3,7 @@ import type { LocationFix, LocationListener } from '../services/adapters';
 import { getServerNow } from '../store/serverClock';
 import { getServerState } from '../store/serverStateStore';
 import { useTrackingStore } from '../store/trackingStore';
+import { flushOutboxInBackground } from './outbox';
 import { sendSocketPing } from './socket';
 
 const MAX_ACCURACY_M = 100;
@@ -34,6 +35,7 @@ export function createPingSender(): LocationListener {
   let lastSentTimestamp = -Infinity;
 
   return (reportedFix) => {
+    flushOutboxInBackground();
     if (!isUsable(reportedFix)) {
       return;
     }

@@ -8,7 +8,7 @@ import { useSessionStore } from '../store/sessionStore';
 import { i18n } from '../translations';
 import { formatMoney } from '../utils/format';
 import { applyServerEvent } from './eventHandlers';
-import { startOutbox } from './outbox';
+import { flushOutboxInBackground, startOutbox } from './outbox';
 import { subscribeToServerEvents, useServerEvent } from './serverEvents';
 import { startSocket } from './socket';
 
@@ -35,6 +35,7 @@ export function useRealtime() {
     }
     const teardowns = [
       subscribeToServerEvents(applyServerEvent),
+      subscribeToServerEvents(flushOutboxInBackground),
       startSocket(token),
       startOutbox(),
     ];

@@ -48,6 +48,16 @@ it('converts the current position, in which a negative heading is unknown', asyn
   });
 });
 
+it('reads the position without the system dialog for location accuracy', async () => {
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue(buildPosition(1000));
+
+  await location.getCurrentFix();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});
+
 it('reports watched positions until it is unsubscribed', async () => {
   const remove = jest.fn();
   jest.mocked(Location.watchPositionAsync).mockImplementation(async (_options, callback) => {
@@ -116,6 +126,12 @@ it('does not stop a task that is not registered, which would throw', async () =>
   jest.mocked(Location.hasStartedLocationUpdatesAsync).mockResolvedValueOnce(false);
 
   await location.stopTracking();
+
+  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+it('keeps the task when tracking starts while it is being stopped', async () => {
+  await Promise.all([location.stopTracking(), trackTimestamps()]);
 
   expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
 });

@@ -11,6 +11,9 @@ const TRACKING_INTERVAL_MS = 5_000;
 const MINIMUM_FIX_GAP_MS = TRACKING_INTERVAL_MS - 500;
 const WATCH_DISTANCE_M = 10;
 
+/** Android's location-accuracy dialog pauses the app, which would locate again on each dismissal. */
+const FOREGROUND_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+
 let trackingListener: LocationListener | null = null;
 let lastTrackedTimestamp = -Infinity;
 
@@ -27,7 +30,9 @@ function toFix({ coords, timestamp }: Location.LocationObject): LocationFix {
 
 async function stopTracking() {
   trackingListener = null;
-  if (await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK)) {
+  const isRegistered = await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK);
+  // `startTracking` may have been called during the check.
+  if (isRegistered && !trackingListener) {
     await Location.stopLocationUpdatesAsync(TRACKING_TASK);
   }
 }
@@ -57,12 +62,11 @@ export const location: LocationAdapter = {
 
   isEnabled: Location.hasServicesEnabledAsync,
 
-  getCurrentFix: async () =>
-    toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+  getCurrentFix: async () => toFix(await Location.getCurrentPositionAsync(FOREGROUND_OPTIONS)),
 
   async watchFixes(listener) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, distanceInterval: WATCH_DISTANCE_M },
+      { ...FOREGROUND_OPTIONS, distanceInterval: WATCH_DISTANCE_M },
       (position) => listener(toFix(position)),
     );
     return () => subscription.remove();
