@@ -9,6 +9,9 @@ import { useOfflineTiles } from './useOfflineTiles';
 import { useOnForeground } from './useOnForeground';
 import { usePermission } from './usePermission';
 
+/** With only the approximate-location permission, a fix is kilometres from the phone. */
+const MAX_PICKUP_ACCURACY_M = 200;
+
 export type GpsPickup = ReturnType<typeof useGpsPickup>;
 
 /** Keeps the draft's pickup at the phone's position whenever the screen comes into view. */
@@ -42,6 +45,8 @@ export function useGpsPickup() {
 
   return {
     status: result?.status ?? ('locating' as const),
+    isApproximate:
+      result?.status === 'found' && (result.fix.accuracyM ?? 0) > MAX_PICKUP_ACCURACY_M,
     isPermissionBlocked: permission.status === 'blocked',
     locate,
   };

@@ -7,13 +7,16 @@ import { useBookingDraftStore } from '../../store/bookingDraftStore';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
-/** Explains why GPS gave no pickup and offers the search instead, until she has chosen one. */
+/** Explains why GPS gave no exact pickup and offers another way, until she has chosen one. */
 export function LocationProblem({ gps }: { gps: GpsPickup }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const followsGps = useBookingDraftStore((draft) => draft.followsGps);
-  const { status, isPermissionBlocked, locate } = gps;
+  const { status, isApproximate, isPermissionBlocked, locate } = gps;
 
+  if (isApproximate && followsGps) {
+    return <Banner icon={LocateOff} message={t('booking.locationProblems.approximate')} />;
+  }
   if (status === 'found' || status === 'locating' || !followsGps) {
     return null;
   }

@@ -26,6 +26,15 @@ it('names the pickup after the GPS position', async () => {
   expect(await screen.findByText('Pickup · F-8 Markaz')).toBeOnTheScreen();
 });
 
+it('asks her to correct a pickup that comes from an approximate position', async () => {
+  const adapters = createFakeAdapters();
+  adapters.location.emitFix({ accuracyM: 2000 });
+
+  await renderApp({ adapters });
+
+  expect(await screen.findByText(/Move the map to your exact pickup/)).toBeOnTheScreen();
+});
+
 it('moves the pickup to where she drags the map', async () => {
   const { map } = await renderApp();
   await screen.findByText('Pickup · F-8 Markaz');

@@ -13,6 +13,7 @@ export const booking = {
   locationProblems: {
     denied: 'Saheli cannot see your location. Allow it, or search for your pickup.',
     disabled: 'Location is off on your phone. Turn it on, or search for your pickup.',
+    approximate: 'Your phone gave only a rough location. Move the map to your exact pickup.',
     noFix: 'We could not find your location. Search for your pickup instead.',
     allow: 'Allow',
     openSettings: 'Open settings',

@@ -75,7 +75,8 @@ export const captain = {
     title: 'You are not receiving requests',
     noNetwork: 'You have no internet. Requests return when you reconnect.',
     weakNetwork: 'Your location is not reaching us. Your internet may be weak.',
-    weakGps: 'Your GPS signal is too weak. Move to an open area.',
+    weakGps:
+      'Your GPS signal is too weak. Move to an open area, and check that Saheli may use your precise location.',
     locationOff: 'Saheli cannot see your location.',
   },
   requests: {
