@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { useSettingsStore } from '../store/settingsStore';
 import { fonts } from '../themes';
@@ -16,4 +17,14 @@ it('keeps a phone number left-to-right in the Urdu layout', () => {
   render(<Text variant="figure">0300 1234567</Text>);
 
   expect(screen.getByText('\u20660300 1234567\u2069')).toHaveStyle({ fontFamily: fonts.mono });
+});
+
+it('keeps an Urdu sentence that starts with a Latin word right-to-left on Android', () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  useSettingsStore.setState({ language: 'ur' });
+
+  render(<Text>Sana پہنچ گئی ہیں</Text>);
+  platform.restore();
+
+  expect(screen.getByText('\u200FSana پہنچ گئی ہیں')).toBeOnTheScreen();
 });

@@ -1,5 +1,10 @@
 import { Children, isValidElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { useIsRtl } from '../store/settingsStore';
 import { colors, getTextStyle, MAX_FONT_SCALE, type ColorName, type TextVariant } from '../themes';
@@ -10,6 +15,9 @@ type TextProps = NativeTextProps & {
   color?: ColorName;
   centered?: boolean;
 };
+
+/** Android ignores `writingDirection`, and would order "Rs 460 ادا کریں" from its first letter. */
+const RIGHT_TO_LEFT_MARK = '\u200F';
 
 /**
  * Chooses its font by the script of its content. In the Urdu layout, content without Urdu letters
@@ -39,6 +47,7 @@ export function Text({
       ]}
       {...props}
     >
+      {isRtl && isUrdu && Platform.OS === 'android' && RIGHT_TO_LEFT_MARK}
       {isRtl && !isUrdu ? isolateLtr(parts.join('')) : children}
     </NativeText>
   );

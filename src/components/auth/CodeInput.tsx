@@ -49,7 +49,8 @@ export function CodeInput({ value, onChange, isInvalid, isLocked }: CodeInputPro
         onChangeText={(text) => onChange(extractCode(text))}
         readOnly={isLocked}
         autoFocus={!isLocked}
-        caretHidden
+        // `caretHidden` would also disable Android's paste menu.
+        selectionColor={colors.transparent}
         inputMode="numeric"
         autoComplete="one-time-code"
         style={styles.input}

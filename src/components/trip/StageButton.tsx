@@ -53,7 +53,8 @@ export function StageButton({ trip }: { trip: Trip }) {
   return (
     <>
       <Button label={t('trip.cash.action')} onPress={() => setDialog('cash')} />
-      {dialog === 'cash' && (
+      {/* One position in the tree keeps one modal: iOS cannot present while another is closing. */}
+      {dialog === 'cash' ? (
         <Dialog
           visible
           onClose={closeDialog}
@@ -73,8 +74,7 @@ export function StageButton({ trip }: { trip: Trip }) {
             onPress={() => setDialog('unpaid')}
           />
         </Dialog>
-      )}
-      {dialog === 'unpaid' && (
+      ) : dialog === 'unpaid' ? (
         <Dialog
           visible
           onClose={closeDialog}
@@ -90,7 +90,7 @@ export function StageButton({ trip }: { trip: Trip }) {
           />
           <Button variant="secondary" label={t('common.back')} onPress={() => setDialog('cash')} />
         </Dialog>
-      )}
+      ) : null}
     </>
   );
 }
