@@ -10,23 +10,24 @@ import { FieldError } from '../../components/FieldError';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
-import type { ScreenProps } from '../../navigation/routes';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUser } from '../../store/serverStateStore';
 import { nameSchema } from '../../utils/typedInput';
 
 const formSchema = z.object({ name: nameSchema });
 
-export function EditNameScreen({ navigation }: ScreenProps<'EditName'>) {
+export function EditNameScreen() {
   const { t } = useTranslation();
   const { name } = useUser();
   const updateMe = useUpdateMeMutation();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name } });
+  const closeScreen = useDiscardGuard(form.formState.isDirty);
 
   const saveName = form.handleSubmit((values) =>
     updateMe.mutate(values, {
       onSuccess() {
         showToast(t('account.editName.saved'));
-        navigation.goBack();
+        closeScreen();
       },
       onError: (error) => setServerError(form, error),
     }),

@@ -16,6 +16,7 @@ import { RemovePlaceButton } from '../../components/places/RemovePlaceButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { showToast } from '../../components/Toast';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { radius } from '../../themes';
 import { createTextSchema } from '../../utils/typedInput';
@@ -28,12 +29,13 @@ const placeSchema = z.object({
   address: createTextSchema(200),
 });
 
-export function SavedPlaceFormScreen({ navigation, route }: ScreenProps<'SavedPlaceForm'>) {
+export function SavedPlaceFormScreen({ route }: ScreenProps<'SavedPlaceForm'>) {
   const { t } = useTranslation();
   const { place, isNew } = route.params;
   const savePlace = useSavePlaceMutation();
   const form = useForm({ defaultValues: place, resolver: zodResolver(placeSchema) });
   const { field: kind } = useController({ control: form.control, name: 'kind' });
+  const closeScreen = useDiscardGuard(form.formState.isDirty);
 
   const submit = form.handleSubmit((values) =>
     savePlace.mutate(
@@ -41,7 +43,7 @@ export function SavedPlaceFormScreen({ navigation, route }: ScreenProps<'SavedPl
       {
         onSuccess() {
           showToast(t('places.saved.savedToast'));
-          navigation.goBack();
+          closeScreen();
         },
         onError: (error) => setServerError(form, error),
       },
@@ -84,7 +86,7 @@ export function SavedPlaceFormScreen({ navigation, route }: ScreenProps<'SavedPl
         label={t('places.saved.addressLabel')}
         hint={t('places.saved.addressHint')}
       />
-      {!isNew && <RemovePlaceButton place={place} onRemoved={navigation.goBack} />}
+      {!isNew && <RemovePlaceButton place={place} onRemoved={closeScreen} />}
     </Screen>
   );
 }

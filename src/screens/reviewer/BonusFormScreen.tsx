@@ -19,9 +19,10 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { showToast } from '../../components/Toast';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function BonusFormScreen({ navigation, route }: ScreenProps<'BonusForm'>) {
+export function BonusFormScreen({ route }: ScreenProps<'BonusForm'>) {
   const { t } = useTranslation();
   const bonus = route.params?.bonus;
   const mutation = useSaveBonusMutation(bonus?.id);
@@ -30,13 +31,14 @@ export function BonusFormScreen({ navigation, route }: ScreenProps<'BonusForm'>)
     defaultValues: buildBonusFormValues(bonus?.rule),
   });
   const { control, formState } = form;
+  const closeScreen = useDiscardGuard(formState.isDirty);
   const serverMessage = formState.errors.root?.server?.message;
 
   const submit = form.handleSubmit((rule) =>
     mutation.mutate(rule, {
       onSuccess: () => {
         showToast(t('bonuses.form.saved'), 'success');
-        navigation.goBack();
+        closeScreen();
       },
       onError: (error) => setServerError(form, error),
     }),

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { buildReviewerState } from '../../../test/fixtures';
@@ -118,4 +118,30 @@ it('moves the last day along when the first day passes it', async () => {
   await pressButton('First day: one day later');
 
   expect(screen.getAllByText('Monday 25 May 2020')).toHaveLength(2);
+});
+
+it('keeps an unsaved edit when she goes back and then chooses to keep editing', async () => {
+  await fillNewBonus();
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Reward')).toHaveDisplayValue('Rs 1,500');
+});
+
+it('closes the form when she goes back and discards her edit', async () => {
+  await fillNewBonus();
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await waitFor(() => expect(screen.queryByLabelText('Reward')).not.toBeOnTheScreen());
+});
+
+it('closes the form without a question after a save', async () => {
+  await fillNewBonus();
+
+  await pressButton('Save bonus');
+
+  await waitFor(() => expect(screen.queryByLabelText('Reward')).not.toBeOnTheScreen());
 });

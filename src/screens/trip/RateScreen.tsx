@@ -16,6 +16,7 @@ import { SosButton } from '../../components/sos/SosButton';
 import { showToast } from '../../components/Toast';
 import { CompletedTripHeader } from '../../components/trip/CompletedTripHeader';
 import { RatingFields, ratingSchema } from '../../components/trip/RatingFields';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFirstName } from '../../utils/text';
@@ -41,12 +42,12 @@ export function RatePromptScreen({ trip }: { trip: Trip }) {
 }
 
 /** Opened from the details of an earlier trip. */
-export function RateScreen({ route, navigation }: ScreenProps<'Rate'>) {
+export function RateScreen({ route }: ScreenProps<'Rate'>) {
   const { t } = useTranslation();
   const tripQuery = useTripQuery(route.params.tripId);
 
   return tripQuery.data ? (
-    <RatingForm trip={tripQuery.data} heading={t('rating.title')} onRated={navigation.goBack} />
+    <RatingForm trip={tripQuery.data} heading={t('rating.title')} isStackScreen />
   ) : (
     <Screen>
       <QueryPlaceholder query={tripQuery} />
@@ -57,23 +58,27 @@ export function RateScreen({ route, navigation }: ScreenProps<'Rate'>) {
 type RatingFormProps = Pick<ComponentProps<typeof Screen>, 'hideBack' | 'leading' | 'trailing'> & {
   trip: Trip;
   heading: string;
-  onRated?: () => void;
+  /** True above the trip's details, where the form closes itself once it is sent. */
+  isStackScreen?: boolean;
 };
 
-function RatingForm({ trip, heading, onRated, ...screenProps }: RatingFormProps) {
+function RatingForm({ trip, heading, isStackScreen = false, ...screenProps }: RatingFormProps) {
   const { t } = useTranslation();
   const rateTrip = useRateTripMutation(trip);
   const form = useForm({
     resolver: zodResolver(ratingSchema),
     defaultValues: { stars: 0, tags: [], comment: '' },
   });
+  const closeScreen = useDiscardGuard(isStackScreen && form.formState.isDirty);
   const name = getFirstName(trip.captain.name) || t('rating.unnamedCaptain');
 
   async function submitRating(rating: Schemas['Rating']) {
     try {
       await rateTrip.mutateAsync(rating);
       showToast(t('rating.thanks'));
-      onRated?.();
+      if (isStackScreen) {
+        closeScreen();
+      }
     } catch (error) {
       setServerError(form, error);
     }

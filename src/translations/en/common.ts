@@ -20,6 +20,12 @@ export const common = {
   offlineMessage: 'Check your mobile data or Wi-Fi. This will load when you are back online.',
   offlineStale: 'You are offline. This may be out of date.',
   refreshFailed: 'We could not refresh this. It may be out of date.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   vehicle: { car: 'Car', rickshaw: 'Rickshaw' },
   message: { pending: 'Pending', delivered: 'Delivered', read: 'Read', failed: 'Not sent' },
   units: {

@@ -22,6 +22,12 @@ export const common: typeof english = {
   offlineMessage: 'اپنا موبائل ڈیٹا یا وائی فائی دیکھ لیں۔ انٹرنیٹ آتے ہی یہ لوڈ ہو جائے گا۔',
   offlineStale: 'آپ آف لائن ہیں۔ یہ معلومات پرانی ہو سکتی ہیں۔',
   refreshFailed: 'تازہ معلومات نہیں مل سکیں۔ یہ پرانی ہو سکتی ہیں۔',
+  discard: {
+    title: 'تبدیلیاں مٹا دیں؟',
+    message: 'آپ نے جو لکھا ہے وہ ابھی محفوظ نہیں ہوا۔',
+    confirm: 'مٹا دیں',
+    cancel: 'لکھنا جاری رکھیں',
+  },
   vehicle: { car: 'کار', rickshaw: 'رکشہ' },
   message: { pending: 'بھیجنا باقی', delivered: 'پہنچ گیا', read: 'پڑھ لیا', failed: 'نہیں گیا' },
   units: {
