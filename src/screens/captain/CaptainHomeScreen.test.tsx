@@ -104,7 +104,7 @@ describe('a request card', () => {
 
   it('refuses a typed price above her limit', async () => {
     await renderOnlineHome();
-    await pressButton('Name your price');
+    await pressButton('Enter your offer');
 
     fireEvent.changeText(screen.getByDisplayValue('500'), '921');
     await pressButton('Send offer');

@@ -165,14 +165,14 @@ describe('no-show', () => {
     await renderCaptainTrip({ status: 'arrived', arrivedAt: buildTimestamp(-60) });
 
     expect(await screen.findByText('4:00')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Report no-show' })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'She did not come' })).not.toBeOnTheScreen();
   });
 
   it('is available after 5 minutes, with its reason selected', async () => {
     await renderCaptainTrip({ status: 'arrived', arrivedAt: buildTimestamp(-298) });
     await act(() => jest.advanceTimersByTimeAsync(3000));
 
-    await pressButton('Report no-show');
+    await pressButton('She did not come');
 
     expect(await screen.findByRole('radio', { name: 'The passenger did not come' })).toBeChecked();
   });

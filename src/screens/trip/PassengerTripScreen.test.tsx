@@ -89,7 +89,7 @@ describe('signal', () => {
     await advanceTime(3000);
 
     expect(screen.getByText('Signal lost')).toBeOnTheScreen();
-    expect(screen.getByRole('img', { name: 'Captain’s last known position' })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'Captain’s last known location' })).toBeOnTheScreen();
   });
 
   it('returns with the next ping', async () => {

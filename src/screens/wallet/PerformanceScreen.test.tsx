@@ -104,7 +104,7 @@ it('opens her trips', async () => {
   await renderPerformance();
   fakeApi.on('get', '/trips', { items: [] });
 
-  await userEvent.press(screen.getByRole('button', { name: /Your trips/ }));
+  await userEvent.press(screen.getByRole('button', { name: /My trips/ }));
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('TripHistory');
 });

@@ -57,7 +57,7 @@ export const account = {
     },
     captain: {
       title: 'If you drive',
-      text: 'We keep your CNIC, date of birth, photos, vehicle and wallet history. Passengers see your profile photo, rating and vehicle. Only you and our review team see your CNIC and selfie.',
+      text: 'We keep your CNIC, date of birth, photos, vehicle and wallet history. Passengers see your profile photo, rating and vehicle. Only you and our support team see your CNIC and selfie.',
     },
     deletion: 'If you delete your account',
   },

@@ -1,7 +1,7 @@
 export const captain = {
   today: 'Today',
   wallet: 'Wallet',
-  ownPosition: 'Your position',
+  ownPosition: 'Your location',
   noNetwork: 'You have no internet. You need it to go online.',
   toggle: {
     label: 'Receive ride requests',
@@ -93,7 +93,7 @@ export const captain = {
     accept: 'Accept {{amount}}',
     counter: 'Offer {{amount}}',
     other: 'Other',
-    otherTitle: 'Name your price',
+    otherTitle: 'Enter your offer',
     range: 'From {{minimum}} to {{maximum}}',
     send: 'Send offer',
     ignore: 'Ignore',

@@ -27,7 +27,7 @@ const codes: Record<ApiErrorCode, string> = {
   CODE_EXPIRED: 'That code has expired. Ask for a new one.',
   CODE_LOCKED: 'Too many wrong codes. Try again in {{wait}}.',
   REGISTRATION_INCOMPLETE: 'Add your name and confirm that you are a woman first.',
-  ROLE_NOT_ACTIVE: 'Switch your role in Profile to do this.',
+  ROLE_NOT_ACTIVE: 'Switch mode in Profile to do this.',
   SAVED_PLACE_LIMIT_REACHED: 'You cannot save more places. Remove one first.',
   POINT_OUTSIDE_PAKISTAN: 'Saheli works only in Pakistan. Choose a place inside the country.',
   ROUTE_TOO_SHORT: 'Pickup and drop-off are too close. Choose places at least 200 m apart.',
@@ -53,7 +53,8 @@ const codes: Record<ApiErrorCode, string> = {
   TRIP_NOT_COMPLETED: 'You can rate a ride once it is completed.',
   TRIP_ALREADY_RATED: 'You have already rated this ride.',
   CANCEL_REASON_NOT_ALLOWED: 'That reason does not fit this trip. Choose another.',
-  NO_SHOW_TOO_EARLY: 'Please wait for her a little longer. You can report a no-show in {{wait}}.',
+  NO_SHOW_TOO_EARLY:
+    'Please wait for her a little longer. If she does not come, you can cancel in {{wait}}.',
   APPLICATION_NOT_FOUND: 'We could not find this application.',
   APPLICATION_CHANGED: 'This application has changed. Please look at it again.',
   CNIC_INVALID: common.validation.cnicInvalid,

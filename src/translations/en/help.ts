@@ -33,7 +33,7 @@ export const help = {
     fare: {
       question: 'How is my fare worked out?',
       answer:
-        'A car starts at {{carBase}}, plus {{carPerKm}} a kilometre and {{carPerMinute}} a minute, and costs at least {{carMinimum}}. A rickshaw starts at {{rickshawBase}} and costs at least {{rickshawMinimum}}. You pay the price you accepted, in cash, even if the road is slow.',
+        'A car starts at {{carBase}}, plus {{carPerKm}} a kilometre and {{carPerMinute}} a minute, and costs at least {{carMinimum}}. A rickshaw starts at {{rickshawBase}} and costs at least {{rickshawMinimum}}. You pay the fare you accepted, in cash, even if the road is slow.',
     },
     captainChecks: {
       question: 'How are captains checked?',
@@ -73,7 +73,7 @@ export const help = {
     noShow: {
       question: 'My passenger did not come',
       answer:
-        'Tap Arrived and send her a message. After {{noShowWait}} you can cancel because she did not come, and it does not count against you.',
+        'Tap “I have arrived” and send her a message. After {{noShowWait}} you can cancel because she did not come, and it does not count against you.',
     },
     unpaid: {
       question: 'My passenger did not pay',

@@ -33,7 +33,7 @@ export const onboarding = {
     name: 'Full name',
     nameHint: 'As it is on your CNIC.',
     cnic: 'CNIC number',
-    cnicHint: 'Only our review team sees it.',
+    cnicHint: 'Only our support team sees it.',
     dob: 'Date of birth',
     dobHint: 'Day, month and year, like 14.08.1995.',
     dobInvalid: 'Enter the day, month and year of your birth, like 14.08.1995.',

@@ -7,7 +7,7 @@ export const performance = {
   noTrips: 'No completed trips',
   dayEarnings: '{{day}}, {{amount}}',
   noData: 'nothing to count yet',
-  trips: 'Your trips',
+  trips: 'My trips',
   tripsDetail: 'Routes, fares and ratings',
   explanations: 'How we count',
   figures: {
@@ -27,7 +27,7 @@ export const performance = {
     completion: {
       label: 'Completion',
       explanation:
-        'How many of your matched trips you completed. Passenger cancellations, no-shows and safety cancellations are left out.',
+        'How many of your matched trips you completed. We leave out those that the passenger cancelled or missed, and those cancelled for safety.',
     },
   },
   bonus: {

@@ -37,7 +37,7 @@ export const places = {
     formTitle: 'Save place',
     kindLabel: 'Type of place',
     nameLabel: 'Name',
-    namePlaceholder: "Ammi's house",
+    namePlaceholder: 'Ammi’s house',
     nameRequired: 'Give this place a name.',
     addressLabel: 'Address',
     addressHint: 'Add a house or gate number to help your captain.',

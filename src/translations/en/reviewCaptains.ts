@@ -19,7 +19,7 @@ export const reviewCaptains = {
   flaggedMessage: 'Flagged: her rating over the last 14 days is below 3.5.',
   oddCnic: {
     title: 'This CNIC ends in an odd digit',
-    message: 'That usually denotes a man. It is not proof, so look at the photos with care.',
+    message: 'That usually means a man. It is not proof, so look at the photos with care.',
   },
   compareHint: 'Check that both show the same woman. Tap a photo to enlarge it.',
   enlarge: { photo: 'Enlarge the profile photo', selfie: 'Enlarge the selfie' },

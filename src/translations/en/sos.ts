@@ -6,7 +6,7 @@ export const sos = {
   police: 'Police',
   rescue: 'Rescue',
   alert: {
-    title: 'Alert our safety team',
+    title: 'Alert our support team',
     message: 'We get your trip and location, and call you. Someone is on duty day and night.',
     send: 'Alert Saheli',
     queuedTitle: 'Not sent yet',

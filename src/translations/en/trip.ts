@@ -11,8 +11,8 @@ export const trip = {
   overview: '{{place}} · {{distance}} · {{duration}}',
   etaUnit: 'min',
   code: 'Trip code {{digits}}',
-  livePosition: 'Captain’s position',
-  lastPosition: 'Captain’s last known position',
+  livePosition: 'Captain’s location',
+  lastPosition: 'Captain’s last known location',
   callSupport: 'Call support',
   notYet: 'Not yet',
   reportOpened: 'We have opened a report, and our team will look into it. Follow it in Help.',
@@ -38,7 +38,7 @@ export const trip = {
     lost: 'Signal lost',
     reconnecting: 'Reconnecting',
     lastSeen: 'The map shows where she was at {{time}}.',
-    neverSeen: 'We do not have her position yet.',
+    neverSeen: 'We do not have her location yet.',
   },
   share: {
     action: 'Share trip',
@@ -100,9 +100,9 @@ export const trip = {
     confirm: 'Report and complete',
   },
   noShow: {
-    waiting: 'You can report a no-show in',
-    available: 'A no-show does not count against you.',
-    action: 'Report no-show',
+    waiting: 'Time left to wait for her',
+    available: 'Cancelling now does not count against you.',
+    action: 'She did not come',
   },
   sync: {
     offline: 'You are offline. We will send updates later.',
@@ -135,7 +135,7 @@ export const trip = {
       passenger:
         'Cancelling is free. We keep a note of it after the first 2 minutes, unless it is for safety.',
       captain:
-        'Three cancellations in a day keep you offline for 30 minutes. Safety reasons and no-shows do not count.',
+        'Three cancellations in a day keep you offline for 30 minutes. It does not count if it is for safety or she did not come.',
     },
     onTrip: {
       title: 'End this trip early?',

@@ -5,7 +5,7 @@ export const wallet = {
   belowMinimum: 'You need {{amount}} more to go online.',
   topUp: 'Top up',
   providers: { jazzcash: 'JazzCash', easypaisa: 'Easypaisa' },
-  types: { topup: 'Top-up', commission: 'Commission', bonus: 'Bonus', adjustment: 'Correction' },
+  types: { topup: 'Top-up', commission: 'Commission', bonus: 'Bonus', adjustment: 'Adjustment' },
   statuses: { pending: 'Pending', failed: 'Failed' },
   providerTopup: '{{provider}} top-up',
   trip: 'Trip {{reference}}',

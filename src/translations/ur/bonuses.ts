@@ -12,7 +12,7 @@ export const bonuses: typeof english = {
   paidCount_other: '{{count}} کپتانوں کو ملا',
   empty: {
     title: 'ابھی کوئی بونس نہیں',
-    message: 'سفروں کی تعداد اور انعام طے کریں۔ جو کپتان ہدف پورا کرے گی اسے رقم مل جائے گی۔',
+    message: 'سفروں کی تعداد اور انعام طے کریں۔ ہدف پورا کرنے والی ہر کپتان کو رقم مل جائے گی۔',
   },
   form: {
     payoutNote:

@@ -39,7 +39,7 @@ export const booking: typeof english = {
     add: 'پک اپ نوٹ لکھیں',
     edit: 'پک اپ نوٹ: {{note}}',
     title: 'پک اپ نوٹ',
-    hint: 'یہ صرف وہی کپتان دیکھے گی جس کی پیشکش آپ قبول کریں گی۔',
+    hint: 'یہ صرف وہی کپتان دیکھیں گی جن کی پیشکش آپ قبول کریں گی۔',
     placeholder: 'گیٹ 2، فارمیسی کے ساتھ',
   },
   offers: {
@@ -49,7 +49,7 @@ export const booking: typeof english = {
     summary: 'منزل {{dropoff}} · آپ کی پیشکش {{amount, ltr}}',
     timeLeft: '{{time}} باقی',
     waitingCardTitle: 'پیشکشوں کا انتظار',
-    waitingCardMessage: 'قریبی کپتانیں آپ کی درخواست دیکھ سکتی ہیں۔ ان کی پیشکشیں یہاں آئیں گی۔',
+    waitingCardMessage: 'قریبی کپتان آپ کی درخواست دیکھ سکتی ہیں۔ ان کی پیشکشیں یہاں آئیں گی۔',
     offline: 'آپ آف لائن ہیں۔ انٹرنیٹ آنے پر پیشکشیں نظر آئیں گی۔',
     vehicleAndEta: '{{vehicle}}\n{{eta}} دور',
     newCaptain: 'نئی',
@@ -73,6 +73,6 @@ export const booking: typeof english = {
     raiseMessage: 'درخواست کا وقت ختم ہو گیا۔ زیادہ کرایہ پیش کرنے سے کپتان جلدی مل سکتی ہے۔',
     retryMessage: 'درخواست کا وقت ختم ہو گیا۔ شاید اب کوئی کپتان فارغ ہو۔',
     rebook: '{{amount, ltr}} میں دوبارہ بک کریں',
-    change: 'سواری میں تبدیلی کریں',
+    change: 'سفر میں تبدیلی کریں',
   },
 };

@@ -3,7 +3,7 @@ import type { captain as english } from '../en/captain';
 export const captain: typeof english = {
   today: 'آج',
   wallet: 'والٹ',
-  ownPosition: 'آپ کا مقام',
+  ownPosition: 'آپ کی لوکیشن',
   noNetwork: 'انٹرنیٹ نہیں ہے۔ آن لائن ہونے کے لیے انٹرنیٹ ضروری ہے۔',
   toggle: {
     label: 'سفر کی درخواستیں لیں',
@@ -17,7 +17,7 @@ export const captain: typeof english = {
   ready: {
     title: '{{name}}، کیا آپ تیار ہیں؟',
     message: 'آپ پہلے کرایہ دیکھتی ہیں، پھر اپنی پسند کا سفر چنتی ہیں۔',
-    action: 'آن لائن ہوں',
+    action: 'آن لائن ہو جائیں',
   },
   blockers: {
     noApplication: {
@@ -58,7 +58,7 @@ export const captain: typeof english = {
     },
     lowBalance: {
       reason: 'والٹ میں رقم کم ہے',
-      title: 'والٹ میں رقم ڈالنی ہو گی',
+      title: 'والٹ میں رقم ڈالنی ہوگی',
       message: 'درخواستیں لینے کے لیے والٹ میں کم از کم {{minimum}} رکھیں۔',
       action: 'رقم ڈالیں',
     },
@@ -87,7 +87,7 @@ export const captain: typeof english = {
     away: '{{distance}} دور',
     youKeep: 'آپ کا حصہ {{amount}}',
     announcement: '{{amount}} کی نئی درخواست، {{distance}} دور',
-    emptyTitle: 'سواری کی تلاش جاری ہے',
+    emptyTitle: 'مسافر کی تلاش جاری ہے',
     emptyMessage: 'آپ کے قریب بکنگ ہوتے ہی درخواست یہاں نظر آئے گی۔',
   },
   offer: {
@@ -95,12 +95,12 @@ export const captain: typeof english = {
     accept: '{{amount}} قبول کریں',
     counter: '{{amount}} کی پیشکش کریں',
     other: 'دیگر',
-    otherTitle: 'اپنا کرایہ لکھیں',
+    otherTitle: 'اپنی پیشکش لکھیں',
     range: '{{minimum}} سے {{maximum}} تک',
     send: 'پیشکش بھیجیں',
     ignore: 'چھوڑیں',
     waiting: 'ان کے جواب کا انتظار ہے',
-    declined: 'انہوں نے آپ کی پیشکش نہیں لی۔',
+    declined: 'انہوں نے آپ کی پیشکش قبول نہیں کی۔',
     expired: 'آپ کی پیشکش کا وقت جواب کے بغیر ختم ہو گیا۔',
   },
   tracking: {

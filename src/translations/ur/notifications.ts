@@ -4,7 +4,7 @@ export const notifications: typeof english = {
   channelName: 'سفر اور پیغامات',
   amount: 'کرایہ: {{amount, ltr}}۔',
   kinds: {
-    request: { title: 'سواری کی نئی درخواست', body: 'آپ کے قریب ایک مسافر کو سواری چاہیے۔' },
+    request: { title: 'سفر کی نئی درخواست', body: 'آپ کے قریب ایک مسافر کو کپتان چاہیے۔' },
     offer: { title: 'ایک کپتان نے جواب دیا', body: 'وقت ختم ہونے سے پہلے ان کی پیشکش دیکھ لیں۔' },
     match: { title: 'آپ کی پیشکش قبول ہو گئی', body: 'اب پک اپ کی طرف روانہ ہوں۔' },
     arrival: { title: 'آپ کی کپتان پہنچ گئی ہیں', body: 'نمبر پلیٹ اور سفر کا کوڈ ملا لیں۔' },

@@ -17,7 +17,7 @@ export const reports: typeof english = {
   sources: {
     sos: 'ہنگامی الرٹ',
     safety_cancellation: 'حفاظت کے لیے منسوخ',
-    early_end: 'سفر پہلے ختم ہوا',
+    early_end: 'سفر راستے میں ختم ہوا',
     unpaid_fare: 'کرایہ نہیں ملا',
   },
   sourceDetails: {
@@ -26,7 +26,7 @@ export const reports: typeof english = {
     early_end: 'آپ نے یہ سفر منزل سے پہلے ختم کیا۔',
     unpaid_fare: 'آپ نے بتایا کہ اس سفر کا کرایہ نہیں ملا۔',
   },
-  statuses: { open: 'موصول', in_review: 'زیرِ جائزہ', closed: 'بند' },
+  statuses: { open: 'مل گئی', in_review: 'زیرِ جائزہ', closed: 'بند' },
   form: {
     category: 'مسئلہ کس بارے میں ہے؟',
     categoryRequired: 'چنیں کہ مسئلہ کس بارے میں ہے۔',
@@ -39,7 +39,7 @@ export const reports: typeof english = {
     description: 'کیا ہوا؟',
     placeholder: 'جتنا بتا سکتی ہیں، لکھیں',
     descriptionRequired: 'ہمیں بتائیں کہ کیا ہوا۔',
-    privacy: 'یہ صرف ہماری سپورٹ ٹیم پڑھتی ہے۔ جس کی آپ شکایت کریں، اسے یہ کبھی نظر نہیں آتا۔',
+    privacy: 'یہ صرف ہماری سپورٹ ٹیم پڑھتی ہے۔ جس کی آپ رپورٹ کریں، اسے یہ کبھی نظر نہیں آتا۔',
     submit: 'رپورٹ بھیجیں',
     offline: 'آپ آف لائن ہیں۔ انٹرنیٹ آتے ہی ہم آپ کی رپورٹ بھیج دیں گے۔',
   },

@@ -7,7 +7,7 @@ export const rides: typeof english = {
     passenger: {
       title: 'ابھی کوئی سفر نہیں',
       message: 'پہلے سفر کے بعد آپ کے سفر اور ان کے کرایے یہاں نظر آئیں گے۔',
-      action: 'سواری بک کریں',
+      action: 'سفر بک کریں',
     },
     captain: {
       title: 'ابھی کوئی سفر نہیں',
@@ -15,7 +15,7 @@ export const rides: typeof english = {
       action: 'درخواستیں دیکھیں',
     },
   },
-  statuses: { active: 'جاری', completed: 'مکمل', cancelled: 'منسوخ', endedEarly: 'پہلے ختم' },
+  statuses: { active: 'جاری', completed: 'مکمل', cancelled: 'منسوخ', endedEarly: 'راستے میں ختم' },
   cancelledBy: {
     self: 'آپ نے منسوخ کیا',
     passenger: 'مسافر نے منسوخ کیا',
@@ -24,14 +24,14 @@ export const rides: typeof english = {
   },
   noCharge: 'کوئی کرایہ نہیں',
   unknownPlace: 'پتہ دستیاب نہیں',
-  deletedUser: 'حذف شدہ اکاؤنٹ',
+  deletedUser: 'ختم شدہ اکاؤنٹ',
   route: '{{pickup}} سے {{dropoff}}',
   detail: {
     title: 'سفر کی تفصیل',
     reference: 'سفر {{reference, ltr}}',
     passenger: 'مسافر',
     timeline: 'سفر کے اوقات',
-    matched: 'سواری طے ہوئی',
+    matched: 'سفر طے ہوا',
     arrived: 'کپتان پک اپ پر پہنچیں',
     started: 'سفر شروع ہوا',
     completed: 'منزل پر پہنچیں',
@@ -41,7 +41,7 @@ export const rides: typeof english = {
     unpaid: 'ادا نہ ہونے کی اطلاع دی گئی',
     commission: 'کمیشن',
     earnings: 'آپ کی کمائی',
-    nothingOwed: 'اس سفر کا آپ نے کچھ نہیں دینا۔',
+    nothingOwed: 'اس سفر کا کوئی کرایہ نہیں بنتا۔',
     nothingEarned: 'اس سفر کا کوئی کرایہ یا کمیشن نہیں بنتا۔',
     rating: 'ریٹنگ',
     rate: 'اس سفر کو ریٹنگ دیں',

@@ -8,7 +8,7 @@ export const wallet: typeof english = {
   topUp: 'رقم ڈالیں',
   providers: { jazzcash: 'جاز کیش', easypaisa: 'ایزی پیسہ' },
   types: { topup: 'ٹاپ اپ', commission: 'کمیشن', bonus: 'بونس', adjustment: 'درستی' },
-  statuses: { pending: 'منتظر', failed: 'ناکام' },
+  statuses: { pending: 'انتظار میں', failed: 'ناکام' },
   providerTopup: '{{provider}} سے ٹاپ اپ',
   trip: 'سفر {{reference, ltr}}',
   unpaidDetail: '{{amount, ltr}} · {{reason}}',
@@ -29,14 +29,14 @@ export const wallet: typeof english = {
     phoneHint: 'ادائیگی کی درخواست اسی نمبر پر جائے گی۔',
     cnic: 'شناختی کارڈ کے آخری 6 ہندسے',
     cnicHint: 'جس کے نام یہ جاز کیش اکاؤنٹ ہے۔ ہم یہ ہندسے محفوظ نہیں کرتے۔',
-    cnicInvalid: 'اکاؤنٹ والے کے شناختی کارڈ کے آخری 6 ہندسے لکھیں۔',
+    cnicInvalid: 'جس کے نام اکاؤنٹ ہے، اس کے شناختی کارڈ کے آخری 6 ہندسے لکھیں۔',
     submit: '{{amount, ltr}} ڈالیں',
   },
   receipt: {
     pending: {
       title: 'اپنے فون پر منظور کریں',
       message:
-        '{{provider}} کی درخواست کھولیں اور وہیں اپنا پن لکھیں۔ {{provider}} کی تصدیق ملتے ہی رقم شامل ہو جائے گی۔',
+        '{{provider}} کی درخواست کھولیں اور وہیں اپنا پن کوڈ لکھیں۔ {{provider}} کی تصدیق ملتے ہی رقم شامل ہو جائے گی۔',
     },
     success: { title: 'رقم شامل ہو گئی', message: '{{provider}} نے ادائیگی کی تصدیق کر دی ہے۔' },
     time: 'وقت',
@@ -61,8 +61,9 @@ export const wallet: typeof english = {
       message: 'یہ رقم اس وقت آپ کے {{provider}} اکاؤنٹ کی حد سے زیادہ ہے۔ کم رقم سے کوشش کریں۔',
     },
     wrong_pin: {
-      title: 'پن غلط ہے',
-      message: '{{provider}} نے پن قبول نہیں کیا۔ پن بند ہو گیا ہو تو {{provider}} سے نیا بنوائیں۔',
+      title: 'پن کوڈ غلط ہے',
+      message:
+        '{{provider}} نے پن کوڈ قبول نہیں کیا۔ یہ بند ہو گیا ہو تو {{provider}} سے نیا بنوائیں۔',
     },
     cancelled: {
       title: 'ادائیگی منسوخ ہو گئی',
