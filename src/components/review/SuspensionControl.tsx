@@ -37,6 +37,11 @@ export function SuspensionControl({
   const mutation = useSuspensionMutation(userId, action);
   const icon = action === 'suspend' ? Ban : UserRoundCheck;
 
+  async function submitAction(reason: string) {
+    await mutation.mutateAsync({ reason, reportId });
+    await onChanged?.();
+  }
+
   return (
     <>
       {suspensionReason !== undefined && (
@@ -62,7 +67,7 @@ export function SuspensionControl({
         title={t(`review.${action}.title`, { name })}
         message={t(`review.${action}.message`)}
         confirmLabel={t(`review.${action}.action`)}
-        onSubmit={(reason) => mutation.mutateAsync({ reason, reportId })}
+        onSubmit={submitAction}
         onClose={() => setOpenAction(undefined)}
       />
     </>
