@@ -19,7 +19,7 @@ export function Outcome({ icon, tone, title, message, compact }: OutcomeProps) {
   return (
     <View style={[styles.outcome, compact && styles.compact]}>
       <IconTile icon={icon} tone={tone} size={compact ? 60 : 72} round />
-      <Text role="heading" aria-live="polite" variant="screenTitle" centered>
+      <Text role="heading" accessibilityLiveRegion="polite" variant="screenTitle" centered>
         {title}
       </Text>
       <Text color="textSecondary" centered>

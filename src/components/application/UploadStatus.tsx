@@ -30,7 +30,7 @@ export function UploadStatus({ kind, hideWhenDone }: UploadStatusProps) {
     return (
       <Row gap={spacing.xs} style={styles.done}>
         <Icon icon={Check} size={16} color="successText" />
-        <Text variant="secondaryBold" color="successText" aria-live="polite">
+        <Text variant="secondaryBold" color="successText" accessibilityLiveRegion="polite">
           {t(`onboarding.upload.done.${kind}`)}
         </Text>
       </Row>

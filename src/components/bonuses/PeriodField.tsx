@@ -86,7 +86,7 @@ function DayStepper({ label, instant, onMove }: DayStepperProps) {
         <Text variant="secondary" color="textSecondary">
           {label}
         </Text>
-        <Text variant="label" aria-live="polite">
+        <Text variant="label" accessibilityLiveRegion="polite">
           {`${formatWeekday(instant)} ${formatDate(instant)}`}
         </Text>
       </View>
