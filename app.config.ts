@@ -44,9 +44,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: ACTION_COLOR,
     },
+    // WRITE_EXTERNAL_STORAGE stays: without it, expo-image-picker refuses to open the camera on
+    // Android 9 and earlier.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
