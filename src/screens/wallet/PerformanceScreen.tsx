@@ -44,7 +44,6 @@ export function PerformanceScreen() {
             ))}
             {performance.bonuses.length === 0 && (
               <ListCard>
-                {' '}
                 <ListRow
                   icon={Gift}
                   tone="accent"
