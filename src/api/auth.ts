@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getServerNow } from '../store/serverClock';
 import { clearCodeEntry, useSignInStore, type CodeEntry } from '../store/signInStore';
+import { getServerNow } from '../utils/serverClock';
 import { hasErrorCode, type ApiError } from './ApiError';
 import { api } from './client';
 import { startSession } from './session';

@@ -1,6 +1,6 @@
-import { getServerNow } from '../store/serverClock';
 import { setServerState } from '../store/serverStateStore';
 import { clearSession, useSessionStore } from '../store/sessionStore';
+import { getServerNow } from '../utils/serverClock';
 import { api } from './client';
 import type { Schemas } from './types';
 

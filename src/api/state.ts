@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { syncServerClock } from '../store/serverClock';
+import { syncServerClock } from '../store/serverClockStore';
 import { getServerState, setServerState, useServerState } from '../store/serverStateStore';
 import { isLaterStatus, isTripEnded } from '../utils/tripStatus';
 import { api } from './client';

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { syncServerClock } from '../store/serverClock';
+import { syncServerClock } from '../store/serverClockStore';
 import { useCountdown } from './useCountdown';
 
 const SERVER_TIME = '2027-01-10T10:00:00Z';

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { getServerNow } from '../store/serverClock';
+import { getServerNow } from '../utils/serverClock';
 
 const TICK_INTERVAL_MS = 250;
 

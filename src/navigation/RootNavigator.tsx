@@ -62,25 +62,20 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
 
         {/* These screens close when the flow changes. */}
         <Stack.Group navigationKey={flow}>
-          {/* Sign-in */}
           <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
 
-          {/* Booking */}
           <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
           <Stack.Screen name="MapPin" component={MapPinScreen} />
           <Stack.Screen name="FarePreview" component={FarePreviewScreen} />
           <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
           <Stack.Screen name="SavedPlaceForm" component={SavedPlaceFormScreen} />
 
-          {/* Trip */}
           <Stack.Screen name="CancelTrip" component={CancelTripScreen} />
           <Stack.Screen name="Rate" component={RateScreen} />
 
-          {/* Wallet */}
           <Stack.Screen name="Topup" component={TopupScreen} />
           <Stack.Screen name="TopupStatus" component={TopupStatusScreen} />
 
-          {/* Account */}
           <Stack.Screen name="EditName" component={EditNameScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
@@ -89,11 +84,9 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
           <Stack.Screen name="ApplicationSelfie" component={SelfieStepScreen} />
           <Stack.Screen name="ApplicationSummary" component={SummaryStepScreen} />
 
-          {/* History */}
           <Stack.Screen name="TripHistory" component={TripHistoryScreen} />
           <Stack.Screen name="TripDetail" component={TripDetailScreen} />
 
-          {/* Reviewer */}
           <Stack.Screen name="ReviewCaptain" component={ReviewCaptainScreen} />
           <Stack.Screen name="BonusForm" component={BonusFormScreen} />
           <Stack.Screen name="ReviewCase" component={ReviewCaseScreen} />
@@ -101,10 +94,8 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
 
         {/* These screens stay open when a trip ends, and close when a new one starts. */}
         <Stack.Group navigationKey={tripId}>
-          {/* Chat */}
           <Stack.Screen name="Chat" component={ChatScreen} />
 
-          {/* Support */}
           <Stack.Screen name="HelpCenter" component={HelpCenterScreen} />
           <Stack.Screen name="ReportForm" component={ReportFormScreen} />
           <Stack.Screen name="ReportSent" component={ReportSentScreen} />

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useStateQuery } from '../api/state';
 import { Button } from '../components/Button';
+import { useCaptainTracking } from '../components/captain/useCaptainTracking';
 import { Logo } from '../components/Logo';
 import { QueryPlaceholder } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { SosSheet } from '../components/sos/SosSheet';
-import { useCaptainTracking } from '../hooks/useCaptainTracking';
 import { useSignOut } from '../hooks/useSignOut';
 import { useIsSocketConnected } from '../realtime/socket';
 import { useRealtime } from '../realtime/useRealtime';

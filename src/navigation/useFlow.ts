@@ -1,4 +1,4 @@
-import { useFollowedTrip } from '../hooks/useFollowedTrip';
+import { useFollowedTrip } from '../components/trip/useFollowedTrip';
 import { useFollowedTripStore } from '../store/followedTripStore';
 import { useServerState } from '../store/serverStateStore';
 import { getTripRole, isTripEnded } from '../utils/tripStatus';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { PHOTO_STEPS } from '../hooks/useApplicationSteps';
+import { PHOTO_STEPS } from '../components/application/useApplicationSteps';
 import { useApplicationDraftStore } from '../store/applicationDraftStore';
 import { createUserStore } from '../store/createStore';
 import { useAppNavigation } from './useAppNavigation';

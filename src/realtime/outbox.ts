@@ -6,8 +6,8 @@ import { ApiError, isRetryableError } from '../api/ApiError';
 import { refreshState } from '../api/state';
 import type { Unsubscribe } from '../services/adapters';
 import { useOutboxStore, type OutboxItem, type OutboxItemOf } from '../store/outboxStore';
-import { getServerNow } from '../store/serverClock';
 import { getBackoffDelayMs } from '../utils/backoff';
+import { getServerNow } from '../utils/serverClock';
 import { sendOutboxItem } from './outboxSenders';
 
 const MAX_RETRY_DELAY_MS = 15_000;

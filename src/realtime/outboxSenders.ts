@@ -5,7 +5,7 @@ import { queryKeys } from '../api/queryKeys';
 import { refreshState, storeTrip } from '../api/state';
 import type { Report, Schemas } from '../api/types';
 import { useOutboxStore, type OutboxItem } from '../store/outboxStore';
-import { getServerNow } from '../store/serverClock';
+import { getServerNow } from '../utils/serverClock';
 
 function storeReport(report: Report) {
   queryClient.setQueryData<Schemas['ReportThread']>(queryKeys.report(report.id), (thread) => ({

@@ -1,7 +1,7 @@
 import { buildCaptainState, buildTrip, PICKUP } from '../../test/fixtures';
 import type { LocationFix } from '../services/adapters';
 import { clearUserData } from '../store/createStore';
-import { syncServerClock } from '../store/serverClock';
+import { syncServerClock } from '../store/serverClockStore';
 import { setServerState } from '../store/serverStateStore';
 import { createPingSender } from './pings';
 import { sendSocketPing } from './socket';

@@ -1,8 +1,8 @@
 import { api } from '../api/client';
 import type { LocationFix, LocationListener } from '../services/adapters';
-import { getServerNow } from '../store/serverClock';
 import { getServerState } from '../store/serverStateStore';
 import { useTrackingStore } from '../store/trackingStore';
+import { getServerNow } from '../utils/serverClock';
 import { flushOutboxInBackground } from './outbox';
 import { sendSocketPing } from './socket';
 

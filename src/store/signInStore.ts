@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { getServerNow } from '../utils/serverClock';
 import { createPersistedStore } from './createStore';
-import { getServerNow } from './serverClock';
 
 const codeEntrySchema = z.object({
   phone: z.string(),

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { Schemas } from '../api/types';
-import { getServerNow } from '../store/serverClock';
 import { i18n } from '../translations';
 import { getKarachiCalendar } from './dates';
+import { getServerNow } from './serverClock';
 import {
   cnicSchema,
   convertDigits,

@@ -1,4 +1,4 @@
-import { getServerNow } from '../store/serverClock';
+import { getServerNow } from './serverClock';
 
 export function getBonusPhase(period: { periodStart: string; periodEnd: string }) {
   const now = getServerNow();

@@ -2,8 +2,8 @@ import { addHours } from 'date-fns/addHours';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
-import { getServerNow } from '../store/serverClock';
 import { i18n } from '../translations';
+import { getServerNow } from './serverClock';
 
 /** An ISO 8601 string, epoch milliseconds or a Date. */
 type Instant = string | number | Date;

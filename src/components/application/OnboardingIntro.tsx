@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useConfig } from '../../api/config';
-import { useOpenNextStep } from '../../hooks/useApplicationSteps';
 import { startDraft, useApplicationDraftStore } from '../../store/applicationDraftStore';
 import { useUser } from '../../store/serverStateStore';
 import { spacing } from '../../themes';
@@ -17,6 +16,7 @@ import { Screen } from '../Screen';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
 import { VehicleArtwork } from '../VehicleArtwork';
+import { useOpenNextStep } from './useApplicationSteps';
 
 const REQUIREMENTS = [
   { key: 'profile', icon: IdCard, tone: 'success' },

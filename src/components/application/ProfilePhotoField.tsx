@@ -2,7 +2,6 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useChoosePhoto, useDraftPhotoSource } from '../../hooks/useDraftPhoto';
 import { spacing } from '../../themes';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -11,6 +10,7 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { PhotoFrame } from './PhotoFrame';
 import { UploadStatus } from './UploadStatus';
+import { useChoosePhoto, useDraftPhotoSource } from './useDraftPhoto';
 
 /** `missingMessage` shows until she has chosen a photo. */
 export function ProfilePhotoField({ missingMessage }: { missingMessage?: string }) {

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { APPLICATION_STEPS, type ApplicationStep } from '../../hooks/useApplicationSteps';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { clearDraft } from '../../store/applicationDraftStore';
 import { spacing } from '../../themes';
@@ -11,6 +10,7 @@ import { confirmAction } from '../ConfirmDialog';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { StageProgress } from '../StageProgress';
+import { APPLICATION_STEPS, type ApplicationStep } from './useApplicationSteps';
 
 type StepScreenProps = { step: ApplicationStep; footer: ReactNode; children: ReactNode };
 

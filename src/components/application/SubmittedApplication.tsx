@@ -5,11 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { usePhotoSource } from '../../api/photos';
 import type { Schemas } from '../../api/types';
-import {
-  PHOTO_STEPS,
-  useOpenNextStep,
-  type ApplicationStep,
-} from '../../hooks/useApplicationSteps';
 import { useSwitchRole } from '../../hooks/useSwitchRole';
 import { openTab } from '../../navigation/navigationRef';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -26,6 +21,7 @@ import { Outcome } from '../Outcome';
 import { DetailsCard, PhotosCard, VehicleCard } from './ApplicationCards';
 import { RejectionBanner } from './RejectionBanner';
 import { CAPTAIN_STATUS_APPEARANCES } from './statusAppearances';
+import { PHOTO_STEPS, useOpenNextStep, type ApplicationStep } from './useApplicationSteps';
 
 type ApplicationProps = { application: Schemas['Application'] };
 

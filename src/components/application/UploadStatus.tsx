@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTransferStore } from '../../api/draftPhotos';
 import { getErrorMessage } from '../../api/errorMessage';
 import type { Schemas } from '../../api/types';
-import { useStartUpload } from '../../hooks/useDraftPhoto';
 import { useApplicationDraftStore } from '../../store/applicationDraftStore';
 import { colors, radius, spacing } from '../../themes';
 import { Banner } from '../Banner';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { useStartUpload } from './useDraftPhoto';
 
 type UploadStatusProps = { kind: Schemas['UploadKind']; hideWhenDone?: boolean };
 

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getServerNow } from '../../store/serverClock';
 import {
   formatDate,
   formatWeekday,
@@ -13,6 +12,7 @@ import {
   getLastInstant,
   getWeekPeriod,
 } from '../../utils/dates';
+import { getServerNow } from '../../utils/serverClock';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';

@@ -1,11 +1,11 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 
-import type { GpsPickup } from '../../hooks/useGpsPickup';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useBookingDraftStore } from '../../store/bookingDraftStore';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import type { GpsPickup } from './useGpsPickup';
 
 /** Explains why GPS gave no exact pickup and offers another way, until she has chosen one. */
 export function LocationProblem({ gps }: { gps: GpsPickup }) {

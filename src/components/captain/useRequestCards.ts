@@ -8,9 +8,9 @@ import { useIsBefore } from '../../hooks/useCountdown';
 import { useIsSocketConnected } from '../../realtime/socket';
 import { usePlatform } from '../../services/PlatformContext';
 import { useIgnoredRequestsStore } from '../../store/ignoredRequestsStore';
-import { getServerNow } from '../../store/serverClock';
 import { useServerState } from '../../store/serverStateStore';
 import { formatDistance, formatMoney } from '../../utils/format';
+import { getServerNow } from '../../utils/serverClock';
 
 /** More cards than she can read before they expire would only slow a cheap phone. */
 const MAX_CARD_COUNT = 10;

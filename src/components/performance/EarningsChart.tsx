@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { getServerNow } from '../../store/serverClock';
 import { colors, spacing } from '../../themes';
 import { formatWeekday, getKarachiCalendar } from '../../utils/dates';
 import { formatMoney } from '../../utils/format';
+import { getServerNow } from '../../utils/serverClock';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 

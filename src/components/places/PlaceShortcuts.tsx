@@ -2,7 +2,6 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useTranslation } from 'react-i18next';
 
 import { useSavedPlacesQuery } from '../../api/savedPlaces';
-import type { PlacePicker } from '../../hooks/usePlacePicker';
 import { clearRecentPlaces, useRecentPlacesStore } from '../../store/recentPlacesStore';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
@@ -11,6 +10,7 @@ import { SectionLabel } from '../SectionLabel';
 import { SAVED_PLACE_ICONS } from './placeIcons';
 import { PlaceRow } from './PlaceRow';
 import { RecentPlaces } from './RecentPlaces';
+import type { PlacePicker } from './usePlacePicker';
 
 type PlaceShortcutsProps = { picker: PlacePicker; onChooseOnMap: () => void };
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { getServerNow } from '../../store/serverClock';
 import { spacing } from '../../themes';
 import { formatDateTime } from '../../utils/dates';
 import { formatSignedAmount } from '../../utils/format';
+import { getServerNow } from '../../utils/serverClock';
 import { Card } from '../Card';
 import { Row } from '../Row';
 import { SectionLabel } from '../SectionLabel';

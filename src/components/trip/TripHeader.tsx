@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Trip } from '../../api/types';
-import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
 import { colors, radius, spacing } from '../../themes';
 import { formatDuration, roundToMinutes } from '../../utils/format';
 import { getStageNumber, STAGE_COUNT } from '../../utils/tripStatus';
 import { SheetHeader } from '../SheetHeader';
 import { StageProgress } from '../StageProgress';
 import { Text } from '../Text';
+import { useStageAnnouncement } from './useStageAnnouncement';
 import { useRemainingRoute } from './useTripProgress';
 
 type TripHeaderProps = { trip: Trip; title: string; subtitle: string };

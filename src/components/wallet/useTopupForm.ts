@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 
 import { setServerError } from '../../api/errorMessage';
 import type { Config } from '../../api/types';
+import { useSubmissionId } from '../../api/useSubmissionId';
 import { useCreateTopupMutation } from '../../api/wallet';
-import { useSubmissionId } from '../../hooks/useSubmissionId';
 import { useUser } from '../../store/serverStateStore';
 import { useTopupDraftStore } from '../../store/topupDraftStore';
 import { formatPhone } from '../../utils/format';

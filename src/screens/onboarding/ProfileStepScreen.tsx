@@ -2,10 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ProfilePhotoField } from '../../components/application/ProfilePhotoField';
 import { StepScreen } from '../../components/application/StepScreen';
+import {
+  useDraftForm,
+  useOpenNextStep,
+  useProfileSchema,
+} from '../../components/application/useApplicationSteps';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { showToast } from '../../components/Toast';
-import { useDraftForm, useOpenNextStep, useProfileSchema } from '../../hooks/useApplicationSteps';
 import type { ScreenProps } from '../../navigation/routes';
 import { getDraftFields, useApplicationDraftStore } from '../../store/applicationDraftStore';
 

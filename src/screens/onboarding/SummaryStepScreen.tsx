@@ -8,17 +8,17 @@ import {
 import { RejectionBanner } from '../../components/application/RejectionBanner';
 import { StepScreen } from '../../components/application/StepScreen';
 import { UploadStatus } from '../../components/application/UploadStatus';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
 import {
   PHOTO_STEPS,
   useOpenNextStep,
   useProfileSchema,
   type ApplicationStep,
-} from '../../hooks/useApplicationSteps';
-import { useDraftPhotoSource } from '../../hooks/useDraftPhoto';
-import { useSubmitDraft } from '../../hooks/useSubmitDraft';
+} from '../../components/application/useApplicationSteps';
+import { useDraftPhotoSource } from '../../components/application/useDraftPhoto';
+import { useSubmitDraft } from '../../components/application/useSubmitDraft';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDraftFields } from '../../store/applicationDraftStore';
 import { useServerState } from '../../store/serverStateStore';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { StepScreen } from '../../components/application/StepScreen';
+import { useDraftForm, useOpenNextStep } from '../../components/application/useApplicationSteps';
 import { VehicleTypeField } from '../../components/application/VehicleTypeField';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Row } from '../../components/Row';
-import { useDraftForm, useOpenNextStep } from '../../hooks/useApplicationSteps';
 import type { ScreenProps } from '../../navigation/routes';
 import { getDraftFields } from '../../store/applicationDraftStore';
 import { spacing } from '../../themes';

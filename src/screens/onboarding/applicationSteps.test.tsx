@@ -6,7 +6,7 @@ import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/tripScenarios';
-import type { ApplicationStep } from '../../hooks/useApplicationSteps';
+import type { ApplicationStep } from '../../components/application/useApplicationSteps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { startDraft } from '../../store/applicationDraftStore';
 import { clearSession } from '../../store/sessionStore';

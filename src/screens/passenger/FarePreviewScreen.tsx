@@ -7,12 +7,12 @@ import { RideExtras } from '../../components/booking/RideExtras';
 import { RouteCard } from '../../components/booking/RouteCard';
 import { RouteMapScreen } from '../../components/booking/RouteMapScreen';
 import { RoutePlaceholder } from '../../components/booking/RoutePlaceholder';
+import { useStopAddress } from '../../components/booking/useStopAddress';
 import { VehicleOptions } from '../../components/booking/VehicleOptions';
 import { Button } from '../../components/Button';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { showErrorToast } from '../../components/Toast';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useStopAddress } from '../../hooks/useStopAddress';
 import {
   setOfferedFare,
   setVehicleType,

@@ -4,21 +4,21 @@ import { ExpiredRequestSheet } from '../../components/booking/ExpiredRequestShee
 import { HomeHeader } from '../../components/booking/HomeHeader';
 import { LocationProblem } from '../../components/booking/LocationProblem';
 import { SearchButton } from '../../components/booking/SearchButton';
+import { useGpsPickup } from '../../components/booking/useGpsPickup';
+import { useStopAddress } from '../../components/booking/useStopAddress';
 import { MapScreen } from '../../components/map/MapScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RecentPlaces } from '../../components/places/RecentPlaces';
 import { SavedPlaceChips } from '../../components/places/SavedPlaceChips';
+import { usePlacePicker } from '../../components/places/usePlacePicker';
 import { SheetHeader } from '../../components/SheetHeader';
-import { useGpsPickup } from '../../hooks/useGpsPickup';
-import { usePlacePicker } from '../../hooks/usePlacePicker';
-import { useStopAddress } from '../../hooks/useStopAddress';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { setPickup, useBookingDraftStore } from '../../store/bookingDraftStore';
 import { useLastRequestStore } from '../../store/lastRequestStore';
 import { useRecentPlacesStore } from '../../store/recentPlacesStore';
-import { getServerNow } from '../../store/serverClock';
 import { useUser } from '../../store/serverStateStore';
 import { getKarachiCalendar } from '../../utils/dates';
+import { getServerNow } from '../../utils/serverClock';
 import { getFirstName } from '../../utils/text';
 
 const RECENT_PLACE_COUNT = 2;

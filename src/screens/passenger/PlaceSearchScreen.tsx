@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
+import { useStopAddress } from '../../components/booking/useStopAddress';
 import { IconButton } from '../../components/IconButton';
 import { PlaceResults } from '../../components/places/PlaceResults';
 import { PlaceShortcuts } from '../../components/places/PlaceShortcuts';
+import { usePlacePicker } from '../../components/places/usePlacePicker';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePlacePicker } from '../../hooks/usePlacePicker';
-import { useStopAddress } from '../../hooks/useStopAddress';
 import type { ScreenProps } from '../../navigation/routes';
 import { useBookingDraftStore } from '../../store/bookingDraftStore';
 import { spacing } from '../../themes';

@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { SosButton } from '../../components/sos/SosButton';
 import { CompletedTripHeader } from '../../components/trip/CompletedTripHeader';
 import { StageSyncBanner } from '../../components/trip/StageSyncBanner';
-import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
+import { useStageAnnouncement } from '../../components/trip/useStageAnnouncement';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { dismissTripOutcome } from '../../store/followedTripStore';
 import { useServerState } from '../../store/serverStateStore';
@@ -78,8 +78,14 @@ function WalletFigures() {
         />
       )}
       <ListCard>
-        <ListRow title={t('trip.summary.today')} trailing={<Money amount={captain.todayEarnings} />} />
-        <ListRow title={t('trip.summary.balance')} trailing={<Money amount={captain.balance} color="text" />} />
+        <ListRow
+          title={t('trip.summary.today')}
+          trailing={<Money amount={captain.todayEarnings} />}
+        />
+        <ListRow
+          title={t('trip.summary.balance')}
+          trailing={<Money amount={captain.balance} color="text" />}
+        />
       </ListCard>
     </>
   );

@@ -18,12 +18,12 @@ import { StageSyncBanner } from '../../components/trip/StageSyncBanner';
 import { StepsCard } from '../../components/trip/StepsCard';
 import { TripHeader } from '../../components/trip/TripHeader';
 import { TripMapScreen } from '../../components/trip/TripMapScreen';
+import { useOwnPosition } from '../../components/trip/useOwnPosition';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePlatform } from '../../services/PlatformContext';
 import { shadows } from '../../themes';
 import { getNextStop, type ActiveTrip } from '../../utils/tripStatus';
-import { useOwnPosition } from './useOwnPosition';
 
 /** Below this height the cancel button scrolls with the sheet, which leaves room for the map. */
 const MIN_TALL_WINDOW_HEIGHT = 720;

@@ -12,7 +12,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryPlaceholder } from '../../components/QueryView';
 import { getOtherPartyName } from '../../components/rides/tripLabels';
 import { Screen } from '../../components/Screen';
-import { useFollowedTrip } from '../../hooks/useFollowedTrip';
+import { useFollowedTrip } from '../../components/trip/useFollowedTrip';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUser } from '../../store/serverStateStore';
 import { getTripRole, isTripEnded } from '../../utils/tripStatus';

@@ -16,8 +16,8 @@ import { SosButton } from '../../components/sos/SosButton';
 import { showToast } from '../../components/Toast';
 import { CompletedTripHeader } from '../../components/trip/CompletedTripHeader';
 import { RatingFields, ratingSchema } from '../../components/trip/RatingFields';
+import { useStageAnnouncement } from '../../components/trip/useStageAnnouncement';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFirstName } from '../../utils/text';
 

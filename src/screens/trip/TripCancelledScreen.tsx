@@ -17,7 +17,7 @@ import { Screen } from '../../components/Screen';
 import { SosButton } from '../../components/sos/SosButton';
 import { isSafetyReason } from '../../components/trip/cancelReasons';
 import { StageSyncBanner } from '../../components/trip/StageSyncBanner';
-import { useStageAnnouncement } from '../../hooks/useStageAnnouncement';
+import { useStageAnnouncement } from '../../components/trip/useStageAnnouncement';
 import { dismissTripOutcome } from '../../store/followedTripStore';
 import { getFirstName } from '../../utils/text';
 import type { TripRole } from '../../utils/tripStatus';

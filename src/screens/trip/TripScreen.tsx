@@ -1,4 +1,4 @@
-import { useFollowedTrip } from '../../hooks/useFollowedTrip';
+import { useFollowedTrip } from '../../components/trip/useFollowedTrip';
 import { useUser } from '../../store/serverStateStore';
 import { getTripRole } from '../../utils/tripStatus';
 import { CaptainSummaryScreen } from './CaptainSummaryScreen';

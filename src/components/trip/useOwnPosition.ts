@@ -4,7 +4,7 @@ import type { LocationFix } from '../../services/adapters';
 import { locatePhone } from '../../services/locate';
 import { usePlatform } from '../../services/PlatformContext';
 import { storeCaptainPosition } from '../../store/captainPositionStore';
-import { convertToServerTime } from '../../store/serverClock';
+import { convertToServerTime } from '../../utils/serverClock';
 
 /** Moves the captain's own marker from her phone's GPS, which needs no network. */
 export function useOwnPosition(tripId: string, isPermitted: boolean) {

@@ -1,13 +1,13 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { locatePhone, type LocateResult } from '../services/locate';
-import { usePlatform } from '../services/PlatformContext';
-import { requestPermissionOnce } from '../services/requestPermissionOnce';
-import { applyGpsFix, followGps } from '../store/bookingDraftStore';
-import { useOfflineTiles } from './useOfflineTiles';
-import { useOnForeground } from './useOnForeground';
-import { usePermission } from './usePermission';
+import { useOfflineTiles } from '../../hooks/useOfflineTiles';
+import { useOnForeground } from '../../hooks/useOnForeground';
+import { usePermission } from '../../hooks/usePermission';
+import { locatePhone, type LocateResult } from '../../services/locate';
+import { usePlatform } from '../../services/PlatformContext';
+import { requestPermissionOnce } from '../../services/requestPermissionOnce';
+import { applyGpsFix, followGps } from '../../store/bookingDraftStore';
 
 /** With only the approximate-location permission, a fix is kilometres from the phone. */
 const MAX_PICKUP_ACCURACY_M = 200;

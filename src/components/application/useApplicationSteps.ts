@@ -3,16 +3,16 @@ import { useEffect } from 'react';
 import { useForm, useWatch, type DefaultValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useConfig } from '../api/config';
-import type { ApplicationStepParams } from '../navigation/routes';
-import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useConfig } from '../../api/config';
+import type { ApplicationStepParams } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import {
   getDraftFields,
   saveDraftFields,
   useApplicationDraftStore,
   type DraftFields,
-} from '../store/applicationDraftStore';
-import { createProfileSchema, vehicleSchema } from '../utils/applicationInput';
+} from '../../store/applicationDraftStore';
+import { createProfileSchema, vehicleSchema } from '../../utils/applicationInput';
 
 export const APPLICATION_STEPS = [
   'ApplicationProfile',

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import type { Trip } from '../api/types';
-import { useOutboxItems } from '../realtime/outbox';
-import { useFollowedTripStore } from '../store/followedTripStore';
-import type { OutboxItemOf } from '../store/outboxStore';
-import { useServerState } from '../store/serverStateStore';
-import { isLaterStatus } from '../utils/tripStatus';
+import type { Trip } from '../../api/types';
+import { useOutboxItems } from '../../realtime/outbox';
+import { useFollowedTripStore } from '../../store/followedTripStore';
+import type { OutboxItemOf } from '../../store/outboxStore';
+import { useServerState } from '../../store/serverStateStore';
+import { isLaterStatus } from '../../utils/tripStatus';
 
 function applyQueuedStage(trip: Trip, item: OutboxItemOf<'stage'>): Trip {
   if (item.tripId !== trip.id || item.errorCode || !isLaterStatus(item.input.status, trip.status)) {

@@ -2,12 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import type { Location } from '../api/types';
-import { navigationRef } from '../navigation/navigationRef';
-import type { PlacePickerParams, RootParamList } from '../navigation/routes';
-import { setDropoff, setPickup, useBookingDraftStore } from '../store/bookingDraftStore';
-import { addRecentPlace } from '../store/recentPlacesStore';
-import { getPlaceLabel, type NamedPoint } from '../utils/placeNames';
+import type { Location } from '../../api/types';
+import { navigationRef } from '../../navigation/navigationRef';
+import type { PlacePickerParams, RootParamList } from '../../navigation/routes';
+import { setDropoff, setPickup, useBookingDraftStore } from '../../store/bookingDraftStore';
+import { addRecentPlace } from '../../store/recentPlacesStore';
+import { getPlaceLabel, type NamedPoint } from '../../utils/placeNames';
 
 export type PlacePicker = ReturnType<typeof usePlacePicker>;
 

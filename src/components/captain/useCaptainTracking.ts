@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
-import { createPingSender } from '../realtime/pings';
-import { useServerEvent } from '../realtime/serverEvents';
-import type { LocationAdapter } from '../services/adapters';
-import { usePlatform } from '../services/PlatformContext';
-import { useServerState } from '../store/serverStateStore';
-import { i18n } from '../translations';
-import { useLocationAccess } from './useLocationAccess';
-import { useOnForeground } from './useOnForeground';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { useOnForeground } from '../../hooks/useOnForeground';
+import { createPingSender } from '../../realtime/pings';
+import { useServerEvent } from '../../realtime/serverEvents';
+import type { LocationAdapter } from '../../services/adapters';
+import { usePlatform } from '../../services/PlatformContext';
+import { useServerState } from '../../store/serverStateStore';
+import { i18n } from '../../translations';
 
 function startPings(location: LocationAdapter) {
   const notice = { title: i18n.t('captain.tracking.title'), body: i18n.t('captain.tracking.body') };

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import type { TripStatus } from '../api/types';
-import { usePlatform } from '../services/PlatformContext';
+import type { TripStatus } from '../../api/types';
+import { usePlatform } from '../../services/PlatformContext';
 
 /** Reads `message` out for each `status`, with a haptic when it changes while mounted. */
 export function useStageAnnouncement(status: TripStatus, message: string) {

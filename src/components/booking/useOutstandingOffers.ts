@@ -1,7 +1,7 @@
-import type { Offer } from '../api/types';
-import { getServerNow } from '../store/serverClock';
-import { useServerState } from '../store/serverStateStore';
-import { useIsBefore } from './useCountdown';
+import type { Offer } from '../../api/types';
+import { useIsBefore } from '../../hooks/useCountdown';
+import { useServerState } from '../../store/serverStateStore';
+import { getServerNow } from '../../utils/serverClock';
 
 /** Returns the offers on a request, oldest first. Each leaves on time, with or without an event. */
 export function useOutstandingOffers(requestId: string): Offer[] {

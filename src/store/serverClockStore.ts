@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { setServerClockOffset } from '../utils/serverClock';
 import { createPersistedStore } from './createStore';
 
 /** A smaller difference is network jitter, and applying it would make countdowns stutter. */
@@ -12,19 +13,12 @@ const useServerClockStore = createPersistedStore({
   initialState: { offsetMs: 0 },
 });
 
+useServerClockStore.subscribe(({ offsetMs }) => setServerClockOffset(offsetMs));
+
 /** Records that the server's clock read `serverTime` when the phone's read `phoneTimeMs`. */
 export function syncServerClock(serverTime: string, phoneTimeMs: number) {
   const offsetMs = Date.parse(serverTime) - phoneTimeMs;
   if (Math.abs(offsetMs - useServerClockStore.getState().offsetMs) >= MIN_CORRECTION_MS) {
     useServerClockStore.setState({ offsetMs });
   }
-}
-
-export function convertToServerTime(phoneTimeMs: number): number {
-  return phoneTimeMs + useServerClockStore.getState().offsetMs;
-}
-
-/** Returns the server's time in milliseconds since the epoch, whatever the phone's clock says. */
-export function getServerNow(): number {
-  return convertToServerTime(Date.now());
 }

@@ -1,8 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { buildCaptainState } from '../../test/fixtures';
-import { renderWithProviders } from '../../test/renderApp';
+import { buildCaptainState } from '../../../test/fixtures';
+import { renderWithProviders } from '../../../test/renderApp';
 import { useCaptainTracking } from './useCaptainTracking';
 
 function Tracking() {

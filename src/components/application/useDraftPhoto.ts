@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { uploadDraftPhoto } from '../api/draftPhotos';
-import { usePhotoSource } from '../api/photos';
-import type { Schemas } from '../api/types';
-import { showToast } from '../components/Toast';
-import type { Photo } from '../services/adapters';
-import { usePlatform } from '../services/PlatformContext';
-import { useApplicationDraftStore } from '../store/applicationDraftStore';
+import { uploadDraftPhoto } from '../../api/draftPhotos';
+import { usePhotoSource } from '../../api/photos';
+import type { Schemas } from '../../api/types';
+import type { Photo } from '../../services/adapters';
+import { usePlatform } from '../../services/PlatformContext';
+import { useApplicationDraftStore } from '../../store/applicationDraftStore';
+import { showToast } from '../Toast';
 
 type UploadKind = Schemas['UploadKind'];
 

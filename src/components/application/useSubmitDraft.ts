@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { ApiError } from '../api/ApiError';
-import { useSubmitApplicationMutation, type ApplicationDetails } from '../api/application';
-import { getErrorMessage } from '../api/errorMessage';
-import { showErrorToast } from '../components/Toast';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { clearDraft, useApplicationDraftStore } from '../store/applicationDraftStore';
+import { ApiError } from '../../api/ApiError';
+import { useSubmitApplicationMutation, type ApplicationDetails } from '../../api/application';
+import { getErrorMessage } from '../../api/errorMessage';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { clearDraft, useApplicationDraftStore } from '../../store/applicationDraftStore';
+import { showErrorToast } from '../Toast';
 import { PHOTO_STEPS } from './useApplicationSteps';
 
 /** Submits the draft. A refusal that names a field opens the step of that field. */

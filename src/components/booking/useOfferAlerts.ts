@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import type { Offer } from '../api/types';
-import { usePlatform } from '../services/PlatformContext';
-import { requestPermissionOnce } from '../services/requestPermissionOnce';
-import { formatDuration, formatMoney } from '../utils/format';
+import type { Offer } from '../../api/types';
+import { usePlatform } from '../../services/PlatformContext';
+import { requestPermissionOnce } from '../../services/requestPermissionOnce';
+import { formatDuration, formatMoney } from '../../utils/format';
 
 /** Vibrates and tells the screen reader once for each new offer. */
 export function useOfferAlerts(offers: Offer[]) {
