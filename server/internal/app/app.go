@@ -112,7 +112,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		SharePage: &sharepage.Renderer{Clock: clock, Places: placeIndex, HelplinePhone: settings.HelplinePhone},
 
 		Wallet: &wallet.Service{
-			DB: db, Clock: clock, Log: log, Events: bus,
+			DB: db, Clock: clock, Log: log, Transactor: transactor,
 			Providers: dependencies.WalletProviders, Charges: wallet.NewChargeQueue(),
 		},
 

@@ -116,10 +116,10 @@ func (j JazzCash) ParseCallback(request *http.Request) (string, error) {
 	// A null value decodes as "", which the hash omits.
 	var fields map[string]string
 	if json.NewDecoder(request.Body).Decode(&fields) != nil {
-		return "", ErrInvalidCallback
+		return "", errInvalidCallback
 	}
 	if !hmac.Equal([]byte(strings.ToUpper(fields[jazzCashHashField])), []byte(j.computeHash(fields))) {
-		return "", ErrInvalidCallback
+		return "", errInvalidCallback
 	}
 	return validateReference(fields["pp_TxnRefNo"])
 }

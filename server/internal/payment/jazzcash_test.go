@@ -128,5 +128,5 @@ func TestJazzCashCallbackChangedAfterSigningIsRefused(t *testing.T) {
 
 	_, err := parseJazzCashCallback(t, callback)
 
-	require.ErrorIs(t, err, ErrInvalidCallback)
+	require.ErrorIs(t, err, errInvalidCallback)
 }

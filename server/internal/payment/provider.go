@@ -19,8 +19,7 @@ const referenceLength = 20
 
 var referencePattern = regexp.MustCompile(`^[A-Za-z0-9]{1,20}$`)
 
-// ErrInvalidCallback means that a callback is malformed or has a wrong signature.
-var ErrInvalidCallback = errors.New("callback is malformed or has a wrong signature")
+var errInvalidCallback = errors.New("callback is malformed or has a wrong signature")
 
 // WalletProvider is one mobile-wallet service. An error from CreateTopup or
 // InquireStatus means that the outcome is unknown, not that the payment failed.
@@ -30,7 +29,8 @@ type WalletProvider interface {
 	CreateTopup(ctx context.Context, charge Charge) (Outcome, error)
 	// InquireStatus returns the outcome of the charge of amount rupees under reference.
 	InquireStatus(ctx context.Context, reference string, amount int) (Outcome, error)
-	// ParseCallback returns the reference that a callback names, or ErrInvalidCallback.
+	// ParseCallback returns the reference that a callback names. It fails if the
+	// callback is malformed or has a wrong signature.
 	ParseCallback(request *http.Request) (string, error)
 }
 
@@ -72,7 +72,7 @@ func GenerateReference() string {
 
 func validateReference(reference string) (string, error) {
 	if !referencePattern.MatchString(reference) {
-		return "", ErrInvalidCallback
+		return "", errInvalidCallback
 	}
 	return reference, nil
 }

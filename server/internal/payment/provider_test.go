@@ -83,7 +83,7 @@ func FuzzParseCallback(f *testing.F) {
 			reference, err := provider.ParseCallback(request)
 
 			if err != nil {
-				require.Equal(t, ErrInvalidCallback, err)
+				require.Equal(t, errInvalidCallback, err)
 				continue
 			}
 			require.Regexp(t, `^[A-Za-z0-9]{1,20}$`, reference)

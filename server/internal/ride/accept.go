@@ -35,7 +35,7 @@ func (s *Service) AcceptOffer(ctx context.Context, passengerID, offerID uuid.UUI
 		if err := checkAcceptable(request, offer, now); err != nil {
 			return err
 		}
-		sender, err := loadStanding(tx, offer.CaptainID)
+		sender, err := loadEligibility(tx, offer.CaptainID)
 		if err != nil {
 			return err
 		}

@@ -46,7 +46,7 @@ func (s *Service) SetAvailability(ctx context.Context, captainID uuid.UUID, inpu
 }
 
 func (s *Service) goOnline(tx *gorm.DB, events *realtime.Batch, captainID uuid.UUID, input apigen.AvailabilityInput) error {
-	current, err := loadStanding(tx, captainID)
+	current, err := loadEligibility(tx, captainID)
 	if err != nil {
 		return err
 	}

@@ -23,7 +23,7 @@ const maxCardCount = 100
 // first. It returns none while she cannot be matched.
 func (s *Service) ListCards(ctx context.Context, captainID uuid.UUID) ([]apigen.RequestCard, error) {
 	db, now, cards := s.DB.WithContext(ctx), s.Clock.Now(), []apigen.RequestCard{}
-	viewer, err := loadStanding(db, captainID)
+	viewer, err := loadEligibility(db, captainID)
 	if err != nil && !errors.Is(err, captain.ErrNotApproved) {
 		return nil, fmt.Errorf("load captain %s: %w", captainID, err)
 	}

@@ -26,7 +26,7 @@ func (s *Service) SendOffer(ctx context.Context, captainID, requestID uuid.UUID,
 		if _, err := account.LockOpenUser(tx, captainID); err != nil {
 			return err
 		}
-		sender, err := loadStanding(tx, captainID)
+		sender, err := loadEligibility(tx, captainID)
 		if err != nil {
 			return err
 		}
@@ -58,7 +58,7 @@ func (s *Service) SendOffer(ctx context.Context, captainID, requestID uuid.UUID,
 }
 
 // checkOffer refuses an offer after the request's own 3 minutes, so offers cannot extend it indefinitely.
-func (s *Service) checkOffer(sender standing, request model.RideRequest, price int, now time.Time) error {
+func (s *Service) checkOffer(sender eligibility, request model.RideRequest, price int, now time.Time) error {
 	if request.Status != apigen.RequestStatusOpen || !now.Before(request.ExpiresAt) {
 		return errRequestClosed
 	}
@@ -71,7 +71,7 @@ func (s *Service) checkOffer(sender standing, request model.RideRequest, price i
 	return checkRange(price, fare.CaptainRange(request.EstimateFare), errPriceOutOfRange)
 }
 
-func (s *Service) storeOffer(tx *gorm.DB, events *realtime.Batch, sender standing, request model.RideRequest, price int, now time.Time) (apigen.Offer, error) {
+func (s *Service) storeOffer(tx *gorm.DB, events *realtime.Batch, sender eligibility, request model.RideRequest, price int, now time.Time) (apigen.Offer, error) {
 	overdue := tx.Where("captain_id = ? AND expires_at <= ?", sender.CaptainID, now)
 	if err := endOffers(tx, events, apigen.OfferStatusExpired, overdue); err != nil {
 		return apigen.Offer{}, err

@@ -68,7 +68,7 @@ func (s *Service) findCaptainState(db *gorm.DB, user model.User) (*apigen.Captai
 	if record == nil {
 		return nil, err
 	}
-	current, err := loadStanding(db, user.ID)
+	current, err := loadEligibility(db, user.ID)
 	if err != nil {
 		return nil, err
 	}

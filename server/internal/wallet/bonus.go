@@ -86,26 +86,26 @@ func (s *Service) UpdateBonus(ctx context.Context, reviewerID, bonusID uuid.UUID
 // saveBonus runs writeRule and the resulting payouts in one transaction.
 func (s *Service) saveBonus(ctx context.Context, bonusID uuid.UUID, writeRule func(tx *gorm.DB) error) (apigen.Bonus, error) {
 	var row bonusRow
-	var paidCaptainIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	err := s.Transactor.Run(ctx, func(tx *gorm.DB, events *realtime.Batch) error {
 		if err := lockBonusRulesForWrite(tx); err != nil {
 			return err
 		}
 		if err := writeRule(tx); err != nil {
 			return err
 		}
-		if paidCaptainIDs, err = payBonusToCaptains(tx, bonusID, s.Clock.Now()); err != nil {
+		paidCaptainIDs, err := payBonusToCaptains(tx, bonusID, s.Clock.Now())
+		if err != nil {
 			return err
 		}
+		for _, captainID := range paidCaptainIDs {
+			events.Add(captainID, realtime.WalletUpdatedEvent)
+		}
+		events.Add(realtime.Reviewers, realtime.ReviewUpdatedEvent)
 		return selectBonusRows(tx).Where("id = ?", bonusID).Take(&row).Error
 	})
 	if err != nil {
 		return apigen.Bonus{}, fmt.Errorf("save bonus %s: %w", bonusID, err)
 	}
-	for _, captainID := range paidCaptainIDs {
-		s.Events.Publish(captainID, realtime.WalletUpdatedEvent)
-	}
-	s.Events.Publish(realtime.Reviewers, realtime.ReviewUpdatedEvent)
 	return newBonusView(row), nil
 }
 

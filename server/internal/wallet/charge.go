@@ -75,40 +75,40 @@ func (s *Service) sendCharge(ctx context.Context, topup model.WalletTransaction,
 
 // creditTopup adds a pending or failed top-up to the balance. Repeating it changes nothing.
 func (s *Service) creditTopup(ctx context.Context, topup model.WalletTransaction) error {
-	var isCredited bool
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err := s.Transactor.Run(ctx, func(tx *gorm.DB, events *realtime.Batch) error {
 		if err := lockWallet(tx, topup.CaptainID); err != nil {
 			return err
 		}
 		result := tx.Exec(`
 			UPDATE wallet_transactions SET status = 'success', failure = NULL, next_inquiry_at = NULL
 			WHERE id = $1 AND status <> 'success'`, topup.ID)
-		if isCredited = result.RowsAffected == 1; !isCredited {
+		if result.RowsAffected == 0 {
 			return result.Error
 		}
+		events.Add(topup.CaptainID, realtime.WalletUpdatedEvent)
 		return addToBalance(tx, topup.CaptainID, topup.Amount)
 	})
 	if err != nil {
 		return fmt.Errorf("credit top-up %s: %w", topup.ID, err)
-	}
-	if isCredited {
-		s.Events.Publish(topup.CaptainID, realtime.WalletUpdatedEvent)
 	}
 	return nil
 }
 
 // failTopup records why a top-up is unpaid, unless it has been credited.
 func (s *Service) failTopup(ctx context.Context, topup model.WalletTransaction, outcome payment.Outcome) error {
-	result := s.DB.WithContext(ctx).Exec(`
-		UPDATE wallet_transactions SET status = 'failed', failure = $2
-		WHERE id = $1 AND status <> 'success'`, topup.ID, outcome.Failure)
-	if result.Error != nil {
-		return fmt.Errorf("fail top-up %s: %w", topup.ID, result.Error)
-	}
-	if result.RowsAffected == 1 {
-		s.Log.Warn("top-up failed", "provider", *topup.Provider, "reference", *topup.ProviderRef,
-			"failure", outcome.Failure, "providerCode", outcome.Code)
-		s.Events.Publish(topup.CaptainID, realtime.WalletUpdatedEvent)
+	err := s.Transactor.Run(ctx, func(tx *gorm.DB, events *realtime.Batch) error {
+		result := tx.Exec(`
+			UPDATE wallet_transactions SET status = 'failed', failure = $2
+			WHERE id = $1 AND status <> 'success'`, topup.ID, outcome.Failure)
+		if result.RowsAffected == 1 {
+			s.Log.Warn("top-up failed", "provider", *topup.Provider, "reference", *topup.ProviderRef,
+				"failure", outcome.Failure, "providerCode", outcome.Code)
+			events.Add(topup.CaptainID, realtime.WalletUpdatedEvent)
+		}
+		return result.Error
+	})
+	if err != nil {
+		return fmt.Errorf("fail top-up %s: %w", topup.ID, err)
 	}
 	return nil
 }

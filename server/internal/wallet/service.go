@@ -21,12 +21,12 @@ import (
 
 // Service applies the rules of top-ups and bonuses, and reports on a captain's money.
 type Service struct {
-	DB        *gorm.DB
-	Clock     clockwork.Clock
-	Log       *slog.Logger
-	Events    *realtime.Bus
-	Providers payment.Providers
-	Charges   ChargeQueue
+	DB         *gorm.DB
+	Clock      clockwork.Clock
+	Log        *slog.Logger
+	Transactor realtime.Transactor
+	Providers  payment.Providers
+	Charges    ChargeQueue
 }
 
 // ListProviders returns the names of the configured providers.

@@ -49,8 +49,11 @@ func (s *Service) CreateTopup(ctx context.Context, captainID uuid.UUID, input ap
 	var topup model.WalletTransaction
 	var isNew bool
 	// A disconnect during the commit must not leave a stored top-up without its charge.
-	err = s.DB.WithContext(context.WithoutCancel(ctx)).Transaction(func(tx *gorm.DB) (err error) {
+	err = s.Transactor.Run(context.WithoutCancel(ctx), func(tx *gorm.DB, events *realtime.Batch) (err error) {
 		topup, isNew, err = s.findOrInsertTopup(tx, captainID, input, charge.Reference)
+		if isNew {
+			events.Add(captainID, realtime.WalletUpdatedEvent)
+		}
 		return err
 	})
 	if err != nil {
@@ -59,7 +62,6 @@ func (s *Service) CreateTopup(ctx context.Context, captainID uuid.UUID, input ap
 	if isNew {
 		charge.CreatedAt = topup.CreatedAt
 		s.Charges <- queuedCharge{topup: topup, charge: charge}
-		s.Events.Publish(captainID, realtime.WalletUpdatedEvent)
 	}
 	return newTransactionView(topup), nil
 }

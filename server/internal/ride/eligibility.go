@@ -19,8 +19,8 @@ import (
 // maxPositionAge is the age beyond which a captain's position is not used for matching.
 const maxPositionAge = 60 * time.Second
 
-// standing holds the facts that decide whether a captain can be matched.
-type standing struct {
+// eligibility holds the facts that decide whether a captain can be matched.
+type eligibility struct {
 	CaptainID       uuid.UUID
 	IsSuspended     bool
 	IsActingCaptain bool
@@ -35,8 +35,8 @@ type standing struct {
 	IsOnTrip        bool
 }
 
-// loadStanding returns CAPTAIN_NOT_APPROVED for a user who has not applied.
-func loadStanding(db *gorm.DB, captainID uuid.UUID) (standing, error) {
+// loadEligibility returns CAPTAIN_NOT_APPROVED for a user who has not applied.
+func loadEligibility(db *gorm.DB, captainID uuid.UUID) (eligibility, error) {
 	query := db.Table("users").
 		Select(`users.id AS captain_id, suspension_reason IS NOT NULL AS is_suspended,
 			active_role = 'captain' AND deleted_at IS NULL AS is_acting_captain, profile.status = 'approved' AS is_approved,
@@ -48,46 +48,46 @@ func loadStanding(db *gorm.DB, captainID uuid.UUID) (standing, error) {
 		Joins("LEFT JOIN captain_availabilities AS availability ON availability.captain_id = users.id").
 		Joins("LEFT JOIN captain_positions AS position ON position.captain_id = users.id").
 		Where("users.id = ?", captainID)
-	return database.TakeOr[standing](query, captain.ErrNotApproved)
+	return database.TakeOr[eligibility](query, captain.ErrNotApproved)
 }
 
-func (c standing) isLocked(now time.Time) bool {
-	return c.LockedUntil != nil && now.Before(*c.LockedUntil)
+func (e eligibility) isLocked(now time.Time) bool {
+	return e.LockedUntil != nil && now.Before(*e.LockedUntil)
 }
 
-func (c standing) isInRange(request model.RideRequest) bool {
-	return geo.DistanceM(c.Position, request.Pickup.Point()) <= MatchRadiusM
+func (e eligibility) isInRange(request model.RideRequest) bool {
+	return geo.DistanceM(e.Position, request.Pickup.Point()) <= MatchRadiusM
 }
 
 // checkCanGoOnline returns ACCOUNT_SUSPENDED, CAPTAIN_NOT_APPROVED, ROLE_NOT_ACTIVE, CAPTAIN_LOCKED or BALANCE_TOO_LOW.
-func (s *Service) checkCanGoOnline(c standing, now time.Time) error {
+func (s *Service) checkCanGoOnline(e eligibility, now time.Time) error {
 	switch {
-	case c.IsSuspended:
+	case e.IsSuspended:
 		return apperror.ErrSuspended
-	case !c.IsApproved:
+	case !e.IsApproved:
 		return captain.ErrNotApproved
-	case !c.IsActingCaptain:
+	case !e.IsActingCaptain:
 		return errRoleNotActive
-	case c.isLocked(now):
-		return errCaptainLocked.WithRetryAfter(c.LockedUntil.Sub(now))
-	case c.Balance < s.MinimumBalance:
-		return errBalanceTooLow.WithMessage("balance %d is below minimum %d", c.Balance, s.MinimumBalance)
+	case e.isLocked(now):
+		return errCaptainLocked.WithRetryAfter(e.LockedUntil.Sub(now))
+	case e.Balance < s.MinimumBalance:
+		return errBalanceTooLow.WithMessage("balance %d is below minimum %d", e.Balance, s.MinimumBalance)
 	default:
 		return nil
 	}
 }
 
 // checkCanBeMatched returns the errors of checkCanGoOnline, TRIP_ALREADY_ACTIVE or CAPTAIN_OFFLINE.
-func (s *Service) checkCanBeMatched(c standing, now time.Time) error {
-	if err := s.checkCanGoOnline(c, now); err != nil {
+func (s *Service) checkCanBeMatched(e eligibility, now time.Time) error {
+	if err := s.checkCanGoOnline(e, now); err != nil {
 		return err
 	}
 	switch {
-	case c.IsOnTrip:
+	case e.IsOnTrip:
 		return trip.ErrAlreadyActive
-	case !c.Online:
+	case !e.Online:
 		return tracking.ErrCaptainOffline
-	case c.RecordedAt == nil || now.Sub(*c.RecordedAt) > maxPositionAge:
+	case e.RecordedAt == nil || now.Sub(*e.RecordedAt) > maxPositionAge:
 		return tracking.ErrCaptainOffline.WithMessage("latest position is older than %s", maxPositionAge)
 	default:
 		return nil
@@ -95,7 +95,7 @@ func (s *Service) checkCanBeMatched(c standing, now time.Time) error {
 }
 
 // whereOfferableBy keeps the requests of her vehicle type whose passenger is neither herself nor blocked.
-func whereOfferableBy(db *gorm.DB, c standing) *gorm.DB {
-	return db.Where("vehicle_type = ? AND passenger_id <> ?", c.VehicleType, c.CaptainID).
-		Where("NOT EXISTS (SELECT FROM match_blocks WHERE passenger_id = ride_requests.passenger_id AND captain_id = ?)", c.CaptainID)
+func whereOfferableBy(db *gorm.DB, e eligibility) *gorm.DB {
+	return db.Where("vehicle_type = ? AND passenger_id <> ?", e.VehicleType, e.CaptainID).
+		Where("NOT EXISTS (SELECT FROM match_blocks WHERE passenger_id = ride_requests.passenger_id AND captain_id = ?)", e.CaptainID)
 }
