@@ -10,53 +10,47 @@ import (
 	"saheli/server/internal/model"
 )
 
-// Summaries maps a vehicle id or a captain id to a summary.
-type Summaries map[uuid.UUID]apigen.CaptainSummary
+// SummaryColumns selects a SummaryRow from a query that has the table vehicles and SummaryJoins.
+const (
+	SummaryColumns = `captain_users.id AS captain_user_id, captain_users.name AS captain_name, photo_id, rating_sum, rating_count,
+		vehicles.type, make, model, colour, plate, year`
+	SummaryJoins = `JOIN captain_profiles ON captain_profiles.user_id = vehicles.captain_id
+		JOIN users AS captain_users ON captain_users.id = vehicles.captain_id`
+)
 
-type summaryRow struct {
-	Vehicle     model.Vehicle `gorm:"embedded"`
-	Name        string
-	PhotoID     *uuid.UUID
-	RatingSum   int
-	RatingCount int
-}
-
-// LoadSummariesByVehicle returns, in one query, each vehicle with its captain, keyed by vehicle id.
-func LoadSummariesByVehicle(db *gorm.DB, vehicleIDs []uuid.UUID) (Summaries, error) {
-	query := db.Where("vehicles.id IN ?", vehicleIDs)
-	return loadSummaries(query, func(vehicle model.Vehicle) uuid.UUID { return vehicle.ID })
+// SummaryRow is a captain with one of her vehicles.
+type SummaryRow struct {
+	CaptainUserID uuid.UUID
+	CaptainName   string
+	PhotoID       *uuid.UUID
+	RatingSum     int
+	RatingCount   int
+	Vehicle       apigen.Vehicle `gorm:"embedded"`
 }
 
 // LoadSummariesByCaptain returns, in one query, each captain with her current vehicle, keyed by captain id.
-func LoadSummariesByCaptain(db *gorm.DB, captainIDs []uuid.UUID) (Summaries, error) {
-	query := db.Where("captain_id IN ? AND retired_at IS NULL", captainIDs)
-	return loadSummaries(query, func(vehicle model.Vehicle) uuid.UUID { return vehicle.CaptainID })
-}
-
-func loadSummaries(query *gorm.DB, getKey func(model.Vehicle) uuid.UUID) (Summaries, error) {
-	var rows []summaryRow
-	err := query.Table("vehicles").
-		Select("vehicles.*, name, photo_id, rating_sum, rating_count").
-		Joins("JOIN captain_profiles ON user_id = captain_id").
-		Joins("JOIN users ON users.id = captain_id").
-		Find(&rows).Error
+func LoadSummariesByCaptain(db *gorm.DB, captainIDs []uuid.UUID) (map[uuid.UUID]apigen.CaptainSummary, error) {
+	var rows []SummaryRow
+	err := db.Table("vehicles").Select(SummaryColumns).Joins(SummaryJoins).
+		Where("captain_id IN ? AND retired_at IS NULL", captainIDs).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load captain summaries: %w", err)
 	}
-	summaries := make(Summaries, len(rows))
+	summaries := make(map[uuid.UUID]apigen.CaptainSummary, len(rows))
 	for _, row := range rows {
-		summaries[getKey(row.Vehicle)] = newSummary(row)
+		summaries[row.CaptainUserID] = row.NewView()
 	}
 	return summaries, nil
 }
 
-func newSummary(row summaryRow) apigen.CaptainSummary {
+// NewView returns the captain as a passenger sees her.
+func (row SummaryRow) NewView() apigen.CaptainSummary {
 	summary := apigen.CaptainSummary{
-		ID:          row.Vehicle.CaptainID,
-		Name:        row.Name,
+		ID:          row.CaptainUserID,
+		Name:        row.CaptainName,
 		PhotoURL:    getPhotoURL(row.PhotoID),
 		RatingCount: row.RatingCount,
-		Vehicle:     newVehicleView(row.Vehicle),
+		Vehicle:     row.Vehicle,
 	}
 	if row.RatingCount > 0 {
 		summary.RatingAvg = new(float64(row.RatingSum) / float64(row.RatingCount))

@@ -78,10 +78,11 @@ func closeRequest(tx *gorm.DB, events *realtime.Batch, request *model.RideReques
 }
 
 // endOffers sets the outstanding offers that match filter to declined or expired, and tells both sides.
+// ARRAY runs filter once. A join can run it for each outstanding offer, because the planner expects few.
 func endOffers(tx *gorm.DB, events *realtime.Batch, status apigen.OfferStatus, filter *gorm.DB) error {
 	var ended []struct{ ID, RequestID, CaptainID, PassengerID uuid.UUID }
 	err := tx.Raw(`
-		UPDATE offers SET status = ? WHERE status = 'sent' AND id IN (?)
+		UPDATE offers SET status = ? WHERE status = 'sent' AND id = ANY(ARRAY(?))
 		RETURNING id, request_id, captain_id, (SELECT passenger_id FROM ride_requests WHERE id = request_id)`,
 		status, filter.Table("offers").Select("id").Where("status = 'sent'")).Scan(&ended).Error
 	for _, offer := range ended {

@@ -10,7 +10,6 @@ import (
 
 	"saheli/server/internal/apigen"
 	"saheli/server/internal/database"
-	"saheli/server/internal/model"
 )
 
 const (
@@ -18,17 +17,6 @@ const (
 	// deletionBatchSize keeps each statement within the statement timeout.
 	deletionBatchSize = 50_000
 )
-
-// FindCaptainPosition returns the latest stored position of a trip's captain, or nil.
-func FindCaptainPosition(db *gorm.DB, trip model.Trip) (*apigen.CaptainPosition, error) {
-	position, err := database.TakeOptional[model.CaptainPosition](db.Where("captain_id = ?", trip.CaptainID))
-	if position == nil {
-		return nil, err
-	}
-	return &apigen.CaptainPosition{
-		TripID: trip.ID, Lat: position.Lat, Lng: position.Lng, Heading: position.Heading, RecordedAt: position.RecordedAt,
-	}, nil
-}
 
 // FindLastTripPosition returns the last stored ping of a trip, or nil.
 func FindLastTripPosition(db *gorm.DB, tripID uuid.UUID) (*apigen.CaptainPosition, error) {

@@ -28,7 +28,7 @@ func (s *Service) Get(ctx context.Context, userID, tripID uuid.UUID) (apigen.Tri
 	if err != nil {
 		return apigen.Trip{}, err
 	}
-	return s.loadView(db, userID, row)
+	return s.newView(row, userID), nil
 }
 
 // GetReviewerView returns a trip with its exact locations and cancel reason. It returns TRIP_NOT_FOUND.
@@ -37,7 +37,7 @@ func (s *Service) GetReviewerView(db *gorm.DB, tripID uuid.UUID) (apigen.Trip, e
 	if err != nil {
 		return apigen.Trip{}, err
 	}
-	return s.loadView(db, reviewerID, row)
+	return s.newView(row, reviewerID), nil
 }
 
 // FindLatest returns the active trip of user's active role, else the one that
@@ -51,8 +51,7 @@ func (s *Service) FindLatest(ctx context.Context, user model.User) (*apigen.Trip
 	if row == nil {
 		return nil, err
 	}
-	view, err := s.loadView(db, user.ID, *row)
-	return &view, err
+	return new(s.newView(*row, user.ID)), nil
 }
 
 // List returns the trips of user's active role, newest first. It returns INVALID_INPUT for a malformed cursor.
@@ -65,8 +64,11 @@ func (s *Service) List(ctx context.Context, user model.User, params pagination.P
 	if err != nil {
 		return apigen.TripPage{}, err
 	}
-	views, err := s.loadViews(db, user.ID, rows)
-	return apigen.TripPage{Items: views, NextCursor: nextCursor}, err
+	views := make([]apigen.Trip, len(rows))
+	for index, row := range rows {
+		views[index] = s.newView(row, user.ID)
+	}
+	return apigen.TripPage{Items: views, NextCursor: nextCursor}, nil
 }
 
 // GetRoute returns the steps from origin to the next stop of a captain's trip.

@@ -76,10 +76,7 @@ func (s *Service) FindShared(ctx context.Context, token string) (*Shared, error)
 	if row == nil || isShareExpired(row.Trip, s.Clock.Now()) {
 		return nil, err
 	}
-	view, err := s.loadView(db, row.Trip.PassengerID, *row)
-	if err != nil {
-		return nil, err
-	}
+	view := s.newView(*row, row.Trip.PassengerID)
 	shared := Shared{
 		Status: view.Status, StartedAt: view.StartedAt, EndedAt: view.EndedAt, Vehicle: view.Captain.Vehicle,
 		Pickup: row.Pickup.Point(), Dropoff: row.Dropoff.Point(), Position: view.CaptainPosition,

@@ -34,11 +34,8 @@ func (s *Service) Advance(ctx context.Context, captainID, tripID uuid.UUID, inpu
 		return apigen.Trip{}, errNotAStage
 	}
 	err := s.Transactor.Run(ctx, func(tx *gorm.DB, events *realtime.Batch) error {
-		trip, err := FindOwn(tx.Where("captain_id = ?", captainID), captainID, tripID)
+		trip, err := lockForStage(tx, captainID, tripID, input.Status)
 		if err != nil {
-			return err
-		}
-		if trip, err = lockWithParticipants(tx, trip); err != nil {
 			return err
 		}
 		switch currentIndex := slices.Index(stages, trip.Status); {
@@ -55,6 +52,19 @@ func (s *Service) Advance(ctx context.Context, captainID, tripID uuid.UUID, inpu
 		return apigen.Trip{}, fmt.Errorf("advance trip %s: %w", tripID, err)
 	}
 	return s.Get(ctx, captainID, tripID)
+}
+
+// lockForStage locks the participants only for the stage that ends the trip.
+func lockForStage(tx *gorm.DB, captainID, tripID uuid.UUID, status apigen.TripStatus) (model.Trip, error) {
+	drivenTrips := tx.Where("captain_id = ?", captainID)
+	if status != apigen.TripStatusCompleted {
+		return lockOwn(drivenTrips, captainID, tripID)
+	}
+	trip, err := FindOwn(drivenTrips, captainID, tripID)
+	if err != nil {
+		return trip, err
+	}
+	return lockWithParticipants(tx, trip)
 }
 
 func (s *Service) enterStage(tx *gorm.DB, events *realtime.Batch, trip model.Trip, input apigen.StageInput) error {

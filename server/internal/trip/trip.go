@@ -85,12 +85,12 @@ func EraseUserData(tx *gorm.DB, userID uuid.UUID) error {
 	return nil
 }
 
-// lockOwn is FindOwn with the trip's lock, for a change that leaves its status as it is.
+// lockOwn is FindOwn with the trip's lock, for a change that does not end it.
 func lockOwn(tx *gorm.DB, userID, tripID uuid.UUID) (model.Trip, error) {
 	return FindOwn(tx.Clauses(database.ForUpdate), userID, tripID)
 }
 
-// lockWithParticipants takes the locks that a status change needs, and rereads trip.
+// lockWithParticipants takes the locks that ending a trip needs, and rereads trip.
 func lockWithParticipants(tx *gorm.DB, trip model.Trip) (model.Trip, error) {
 	if err := account.LockUsers(tx, trip.PassengerID, trip.CaptainID); err != nil {
 		return trip, err

@@ -10,14 +10,16 @@ import (
 	"saheli/server/internal/captain"
 	"saheli/server/internal/geo"
 	"saheli/server/internal/model"
-	"saheli/server/internal/tracking"
 )
 
 // viewRow is a trip with the columns of other tables that its views need.
 type viewRow struct {
-	Trip               model.Trip     `gorm:"embedded"`
-	Pickup             model.Location `gorm:"embedded;embeddedPrefix:pickup_"`
-	Dropoff            model.Location `gorm:"embedded;embeddedPrefix:dropoff_"`
+	Trip    model.Trip         `gorm:"embedded"`
+	Pickup  model.Location     `gorm:"embedded;embeddedPrefix:pickup_"`
+	Dropoff model.Location     `gorm:"embedded;embeddedPrefix:dropoff_"`
+	Captain captain.SummaryRow `gorm:"embedded"`
+	// Position is zero unless the trip is active.
+	Position           apigen.CaptainPosition `gorm:"embedded;embeddedPrefix:position_"`
 	PickupNote         string
 	DistanceM          int
 	DurationS          int
@@ -34,10 +36,14 @@ func selectViewRows(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Table("trips").
 		Select(`trips.*, pickup_lat, pickup_lng, pickup_address, pickup_note, dropoff_lat, dropoff_lng, dropoff_address,
 			distance_m, duration_s, ride_requests.erased_at, users.name AS passenger_name, stars, tags, comment,
+			position.lat AS position_lat, position.lng AS position_lng, position.heading AS position_heading,
+			position.recorded_at AS position_recorded_at, `+captain.SummaryColumns+`,
 			(SELECT count(*) FROM messages WHERE trip_id = trips.id AND sender_id <> ? AND read_at IS NULL) AS unread_message_count,
 			(SELECT count(*) > 0 FROM trip_shares WHERE trip_id = trips.id AND user_id = ?) AS has_share`, viewerID, viewerID).
 		Joins("JOIN ride_requests ON ride_requests.id = trips.request_id").
 		Joins("JOIN users ON users.id = trips.passenger_id").
+		Joins("JOIN vehicles ON vehicles.id = trips.vehicle_id").Joins(captain.SummaryJoins).
+		Joins("LEFT JOIN captain_positions AS position ON position.captain_id = trips.captain_id AND trips.ended_at IS NULL").
 		Joins("LEFT JOIN ratings ON ratings.trip_id = trips.id")
 }
 
@@ -49,38 +55,6 @@ func (row viewRow) getNextStop() geo.Point {
 	return row.Dropoff.Point()
 }
 
-func (s *Service) loadView(db *gorm.DB, viewerID uuid.UUID, row viewRow) (apigen.Trip, error) {
-	views, err := s.loadViews(db, viewerID, []viewRow{row})
-	if err != nil {
-		return apigen.Trip{}, err
-	}
-	return views[0], nil
-}
-
-// loadViews runs one query for the captains, and one for the position if a trip is active.
-func (s *Service) loadViews(db *gorm.DB, viewerID uuid.UUID, rows []viewRow) ([]apigen.Trip, error) {
-	vehicleIDs := make([]uuid.UUID, len(rows))
-	for index, row := range rows {
-		vehicleIDs[index] = row.Trip.VehicleID
-	}
-	captains, err := captain.LoadSummariesByVehicle(db, vehicleIDs)
-	if err != nil {
-		return nil, err
-	}
-	views := make([]apigen.Trip, len(rows))
-	for index, row := range rows {
-		view := s.newView(row, viewerID)
-		view.Captain = captains[row.Trip.VehicleID]
-		if row.Trip.EndedAt == nil {
-			if view.CaptainPosition, err = tracking.FindCaptainPosition(db, row.Trip); err != nil {
-				return nil, err
-			}
-		}
-		views[index] = view
-	}
-	return views, nil
-}
-
 func (s *Service) newView(row viewRow, viewerID uuid.UUID) apigen.Trip {
 	trip, role := row.Trip, apigen.RoleReviewer
 	if viewerID != reviewerID {
@@ -89,6 +63,7 @@ func (s *Service) newView(row viewRow, viewerID uuid.UUID) apigen.Trip {
 	view := apigen.Trip{
 		ID: trip.ID, RequestID: trip.RequestID, Status: trip.Status,
 		Passenger: apigen.PassengerSummary{ID: trip.PassengerID, Name: row.PassengerName},
+		Captain:   row.Captain.NewView(),
 		DistanceM: row.DistanceM, DurationS: row.DurationS, Fare: trip.Fare, Commission: trip.Commission,
 		UnreadMessageCount: row.UnreadMessageCount,
 		IsShared:           row.HasShare && !isShareExpired(trip, s.Clock.Now()),
@@ -97,6 +72,10 @@ func (s *Service) newView(row viewRow, viewerID uuid.UUID) apigen.Trip {
 	}
 	if trip.EndedAt == nil {
 		view.Code = &trip.Code
+	}
+	if !row.Position.RecordedAt.IsZero() {
+		row.Position.TripID = trip.ID
+		view.CaptainPosition = &row.Position
 	}
 	// An unpaid fare opens a report, which the passenger must not learn of.
 	if role != apigen.RolePassenger {
