@@ -43,7 +43,6 @@ CREATE TABLE report_replies (
     created_at   timestamptz NOT NULL
 );
 CREATE INDEX report_replies_by_report ON report_replies (report_id, number);
-CREATE INDEX report_replies_by_author ON report_replies (author_id);
 
 CREATE TABLE audit_entries (
     id          uuid PRIMARY KEY,

@@ -25,13 +25,15 @@ func HasUnclosedSafetyReport(db *gorm.DB, userID uuid.UUID) (bool, error) {
 	return reportCount > 0, err
 }
 
-// EraseUserData removes the descriptions, positions and replies that she wrote.
+// EraseUserData removes the description, position and thread of each of her reports.
+// Support's replies go too, because they can quote her name and her words.
 func EraseUserData(tx *gorm.DB, userID uuid.UUID) error {
 	err := tx.Exec("UPDATE reports SET description = '', lat = NULL, lng = NULL WHERE user_id = ?", userID).Error
 	if err != nil {
 		return fmt.Errorf("erase reports: %w", err)
 	}
-	if err := tx.Where("author_id = ? AND NOT from_support", userID).Delete(&model.ReportReply{}).Error; err != nil {
+	err = tx.Where("report_id IN (SELECT id FROM reports WHERE user_id = ?)", userID).Delete(&model.ReportReply{}).Error
+	if err != nil {
 		return fmt.Errorf("erase report replies: %w", err)
 	}
 	return nil
