@@ -75,6 +75,7 @@ CREATE INDEX trips_by_passenger ON trips (passenger_id, created_at, id);
 CREATE INDEX trips_by_captain ON trips (captain_id, created_at, id);
 CREATE INDEX trips_ended_by_passenger ON trips (passenger_id, ended_at) WHERE ended_at IS NOT NULL;
 CREATE INDEX trips_ended_by_captain ON trips (captain_id, ended_at) WHERE ended_at IS NOT NULL;
+CREATE INDEX trips_cancelled_late_by_passenger ON trips (passenger_id) WHERE cancelled_by = 'passenger' AND cancel_counted;
 
 CREATE TABLE location_pings (
     trip_id     uuid NOT NULL,

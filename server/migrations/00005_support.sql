@@ -28,7 +28,8 @@ CREATE TABLE reports (
 CREATE UNIQUE INDEX reports_one_sos_per_trip ON reports (trip_id, user_id) WHERE source = 'sos';
 CREATE INDEX reports_awaiting_escalation ON reports (escalate_at) WHERE escalate_at IS NOT NULL;
 CREATE INDEX reports_queue ON reports (status, priority, created_at, id);
-CREATE INDEX reports_by_closing ON reports (closed_at, id) WHERE closed_at IS NOT NULL;
+CREATE INDEX reports_by_closing ON reports (status, closed_at, id);
+CREATE INDEX reports_by_category_and_closing ON reports (status, category, closed_at, id);
 CREATE INDEX reports_by_user ON reports (user_id, created_at, id);
 CREATE INDEX reports_by_other_user ON reports (other_user_id) WHERE other_user_id IS NOT NULL;
 CREATE INDEX reports_by_trip ON reports (trip_id) WHERE trip_id IS NOT NULL;
