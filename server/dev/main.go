@@ -62,7 +62,7 @@ func runServer(ctx context.Context) error {
 		NewNotifier:       routes.notifier.connectBus,
 		WalletProviders:   fixture.BuildProviders(approvingProvider{fixture.NewWalletProvider()}),
 		ExtendRouter:      routes.register,
-		CheckSocketOrigin: isLocalRequest,
+		AllowSocketOrigin: isLoopbackOrigin,
 	})
 	if err != nil {
 		return err

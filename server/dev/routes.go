@@ -92,9 +92,3 @@ func isLoopbackOrigin(origin string) bool {
 	address, err := url.Parse(origin)
 	return err == nil && (address.Hostname() == "localhost" || address.Hostname() == "127.0.0.1")
 }
-
-// isLocalRequest admits the preview, a phone (which sends the server's own origin) and the simulator.
-func isLocalRequest(request *http.Request) bool {
-	origin := request.Header.Get("Origin")
-	return origin == "" || origin == "http://"+request.Host || isLoopbackOrigin(origin)
-}

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { fakeApi, handleFakeRequest } from '../../test/fakeApi';
+import { buildApiError, fakeApi, handleFakeRequest } from '../../test/fakeApi';
 import { buildMessage, buildReport, PICKUP } from '../../test/fixtures';
 import { httpClient } from '../api/client';
 import { clearUserData } from '../store/createStore';
@@ -114,6 +114,19 @@ it('retries an SOS alert within 5 s however long it has failed', async () => {
   fakeApi.on('post', SOS, buildReport());
 
   await jest.advanceTimersByTimeAsync(5000);
+
+  expect(getItems()).toEqual([]);
+});
+
+it('retries an SOS alert that timed out without waiting for a timer', async () => {
+  fakeApi.on('post', SOS, () => {
+    fakeApi.on('post', SOS, buildReport());
+    jest.setSystemTime(Date.now() + 15_000);
+    throw buildApiError('TIMEOUT');
+  });
+
+  enqueueSos();
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(getItems()).toEqual([]);
 });

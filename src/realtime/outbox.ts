@@ -50,22 +50,25 @@ function createWorker({ canSend, maxRetryDelayMs, signal }: WorkerOptions) {
     }
     clearTimeout(retryTimer);
     isSending = true;
+    const startedAtMs = Date.now();
     try {
       await sendOutboxItem(item, signal);
       removeOutboxItem(item.id);
+      failureCount = 0;
     } catch (error) {
       if (signal.aborted) {
         return;
       }
-      if (isRetryableError(error)) {
+      if (!isRetryableError(error)) {
+        markRefused(item.id, error);
+      } else if (Date.now() - startedAtMs < maxRetryDelayMs) {
+        // A slower failure is retried at once, because Android pauses timers while she is on a call.
         retryTimer = setTimeout(sendNextItem, getBackoffDelayMs(failureCount++, maxRetryDelayMs));
         return;
       }
-      markRefused(item.id, error);
     } finally {
       isSending = false;
     }
-    failureCount = 0;
     await sendNextItem();
   };
 }

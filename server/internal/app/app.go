@@ -41,9 +41,9 @@ type Dependencies struct {
 
 	WalletProviders payment.Providers
 
-	// ExtendRouter and CheckSocketOrigin are nil unless a browser calls the API.
+	// ExtendRouter and AllowSocketOrigin are nil unless a browser calls the API.
 	ExtendRouter      func(engine *gin.Engine)
-	CheckSocketOrigin func(request *http.Request) bool
+	AllowSocketOrigin func(origin string) bool
 }
 
 // App is one server instance.
@@ -93,7 +93,8 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		Config: settings, DB: db, Log: log,
 		Socket: &realtime.Endpoint{
 			Hub: hub, Clock: clock, Log: log,
-			CheckOrigin: dependencies.CheckSocketOrigin,
+			PublicHost:  settings.PublicURL.Host,
+			AllowOrigin: dependencies.AllowSocketOrigin,
 			Identify:    authService.IdentifySocket,
 			RecordPing:  trackingService.RecordPing,
 		},

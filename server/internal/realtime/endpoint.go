@@ -6,6 +6,7 @@ import (
 	"errors"
 	"log/slog"
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -48,8 +49,10 @@ type Endpoint struct {
 	Hub   *Hub
 	Clock clockwork.Clock
 	Log   *slog.Logger
-	// CheckOrigin admits a browser origin. Nil admits only the server's own.
-	CheckOrigin func(request *http.Request) bool
+	// PublicHost is the host that phones connect to, which a proxy may not forward.
+	PublicHost string
+	// AllowOrigin, if not nil, admits browser origins besides the server's own.
+	AllowOrigin func(origin string) bool
 	// Identify returns an apperror.Error if token is refused.
 	Identify func(ctx context.Context, token string) (Identity, error)
 	// RecordPing receives a ping that has not been validated.
@@ -66,7 +69,7 @@ func (e *Endpoint) ServeHTTP(writer http.ResponseWriter, request *http.Request) 
 	upgrader := websocket.Upgrader{
 		ReadBufferSize:  socketBufferBytes,
 		WriteBufferSize: socketBufferBytes,
-		CheckOrigin:     e.CheckOrigin,
+		CheckOrigin:     e.checkOrigin,
 	}
 	socket, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
@@ -88,6 +91,13 @@ func (e *Endpoint) ServeHTTP(writer http.ResponseWriter, request *http.Request) 
 	c.enqueue(encodeEvent(Event{Type: "auth.ok", Data: apigen.ClockPayload{ServerTime: e.Clock.Now()}}))
 	e.Hub.add(c)
 	go e.readFrames(c)
+}
+
+// checkOrigin expects a phone to send the address that it connects to, or no origin.
+func (e *Endpoint) checkOrigin(request *http.Request) bool {
+	origin := request.Header.Get("Origin")
+	_, host, _ := strings.Cut(origin, "://")
+	return origin == "" || host == request.Host || host == e.PublicHost || (e.AllowOrigin != nil && e.AllowOrigin(origin))
 }
 
 func (e *Endpoint) authenticate(ctx context.Context, socket *websocket.Conn) (Identity, error) {
