@@ -4,22 +4,11 @@ import { fakeApi } from '../../../test/fakeApi';
 import { buildReviewerState } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/tripScenarios';
+import { ENDED_BONUS } from '../../../test/walletFixtures';
 import type { Bonus } from '../../api/bonuses';
 
 const BONUSES = '/review/bonuses';
 const BONUS = '/review/bonuses/{id}';
-
-const ENDED_BONUS: Bonus = {
-  id: 'bonus-1',
-  paidCount: 12,
-  rule: {
-    title: 'Eid bonus',
-    targetTrips: 30,
-    reward: 1000,
-    periodStart: '2020-05-23T19:00:00.000Z',
-    periodEnd: '2020-05-24T19:00:00.000Z',
-  },
-};
 
 const typeInto = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);

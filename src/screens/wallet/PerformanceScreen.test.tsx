@@ -3,28 +3,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildApiError, fakeApi } from '../../../test/fakeApi';
 import { buildCaptainState, buildTimestamp } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { buildPerformance } from '../../../test/walletFixtures';
 import { pressButton } from '../../../test/tripScenarios';
 import type { Schemas } from '../../api/types';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const PERFORMANCE = '/captain/performance';
 const DAY_S = 86_400;
-
-function buildPerformance(overrides: Partial<Schemas['Performance']> = {}): Schemas['Performance'] {
-  return {
-    weekStart: '2027-01-04',
-    hasEarlierWeeks: true,
-    earnings: 2250,
-    tripCount: 5,
-    days: [2, 3, 0, 0, 0, 0, 0].map((tripCount, index) => ({
-      date: `2027-01-${String(4 + index).padStart(2, '0')}`,
-      earnings: 450 * tripCount,
-      tripCount,
-    })),
-    bonuses: [],
-    ...overrides,
-  };
-}
 
 async function renderPerformance(overrides: Partial<Schemas['Performance']> = {}) {
   fakeApi.on('get', PERFORMANCE, buildPerformance(overrides));
