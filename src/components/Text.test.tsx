@@ -28,3 +28,17 @@ it('keeps an Urdu sentence that starts with a Latin word right-to-left on Androi
 
   expect(screen.getByText('\u200FSana پہنچ گئی ہیں')).toBeOnTheScreen();
 });
+
+it('uses the Latin font for a Latin run in an Urdu sentence', () => {
+  render(<Text>منزل NUST, H-12 ہے</Text>);
+
+  expect(screen.getByText('NUST, H-12')).toHaveStyle({ fontFamily: fonts.medium });
+});
+
+it('orders the items around a separator right-to-left in the Urdu layout', () => {
+  useSettingsStore.setState({ language: 'ur' });
+
+  render(<Text>Rs 450 · 10 کلومیٹر</Text>);
+
+  expect(screen.getByText('Rs 450 \u200F· 10 کلومیٹر')).toBeOnTheScreen();
+});

@@ -18,6 +18,27 @@ type TextProps = NativeTextProps & {
 
 /** Android ignores `writingDirection`, and would order "Rs 460 ادا کریں" from its first letter. */
 const RIGHT_TO_LEFT_MARK = '\u200F';
+/** Captures Latin words and numbers, with the spaces and punctuation between them. */
+const LATIN_RUN = /([a-z\d](?:[ -~\u00A0]*[a-z\d])?)/i;
+
+/**
+ * Sets the Latin runs of an Urdu text in the Latin font. The mark before each separator keeps
+ * "Rs 450 · 10" from being ordered as one left-to-right run.
+ */
+function renderUrdu(text: string, variant: TextVariant, isRtl: boolean) {
+  const { fontFamily } = getTextStyle(variant, false);
+  const markedText = isRtl ? text.replaceAll('·', `${RIGHT_TO_LEFT_MARK}·`) : text;
+
+  return markedText.split(LATIN_RUN).map((run, index) =>
+    index % 2 === 0 ? (
+      run
+    ) : (
+      <NativeText key={index} style={{ fontFamily }}>
+        {run}
+      </NativeText>
+    ),
+  );
+}
 
 /**
  * Chooses its font by the script of its content. In the Urdu layout, content without Urdu letters
@@ -35,6 +56,15 @@ export function Text({
   const parts = Children.toArray(children);
   const isUrdu = parts.some((part) => (isValidElement(part) ? isRtl : containsUrdu(String(part))));
 
+  function renderContent() {
+    if (isUrdu) {
+      return Children.map(parts, (part) =>
+        typeof part === 'string' ? renderUrdu(part, variant, isRtl) : part,
+      );
+    }
+    return isRtl ? isolateLtr(parts.join('')) : children;
+  }
+
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -48,7 +78,7 @@ export function Text({
       {...props}
     >
       {isRtl && isUrdu && Platform.OS === 'android' && RIGHT_TO_LEFT_MARK}
-      {isRtl && !isUrdu ? isolateLtr(parts.join('')) : children}
+      {renderContent()}
     </NativeText>
   );
 }

@@ -3,6 +3,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../themes';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
@@ -20,6 +21,7 @@ type RoleOptionsProps = { value: StartingRole; onChange: (role: StartingRole) =>
 
 export function RoleOptions({ value, onChange }: RoleOptionsProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Row role="radiogroup" aria-label={t('auth.role.subtitle')}>
@@ -30,13 +32,17 @@ export function RoleOptions({ value, onChange }: RoleOptionsProps) {
           onPress={() => onChange(role)}
           style={styles.option}
         >
-          <IconTile icon={icon} tone={role === value ? 'action' : tone} size={52} />
-          <View style={styles.texts}>
+          <View style={[styles.heading, isShortWindow && styles.compactHeading]}>
+            <IconTile
+              icon={icon}
+              tone={role === value ? 'action' : tone}
+              size={isShortWindow ? 32 : 52}
+            />
             <Text variant="heading">{t(`auth.role.${role}`)}</Text>
-            <Text variant="secondary" color="textSecondary">
-              {t(`auth.role.${role}Detail`)}
-            </Text>
           </View>
+          <Text variant="secondary" color="textSecondary">
+            {t(`auth.role.${role}Detail`)}
+          </Text>
         </Card>
       ))}
     </Row>
@@ -44,6 +50,7 @@ export function RoleOptions({ value, onChange }: RoleOptionsProps) {
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, alignSelf: 'stretch' },
-  texts: { gap: spacing.xs },
+  option: { flex: 1, alignSelf: 'stretch', gap: spacing.xs },
+  heading: { gap: spacing.md },
+  compactHeading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../themes';
 import { formatMoney } from '../../utils/format';
 import { VEHICLE_TYPES } from '../../utils/vehicleTypes';
@@ -18,28 +19,45 @@ type VehicleOptionsProps = {
 
 export function VehicleOptions({ fares, value, onChange }: VehicleOptionsProps) {
   const { t } = useTranslation();
+  // Side by side, the options leave room for her offer without scrolling.
+  const isCompact = useIsShortWindow();
 
   return (
-    <View role="radiogroup" aria-label={t('booking.fare.vehicleType')} style={styles.options}>
+    <View
+      role="radiogroup"
+      aria-label={t('booking.fare.vehicleType')}
+      style={[styles.options, isCompact && styles.compactOptions]}
+    >
       {VEHICLE_TYPES.map((type) => {
         const name = t(`common.vehicle.${type}`);
         const seats = t(`booking.fare.seats.${type}`);
+        const fare = (
+          <Money
+            amount={fares[type]}
+            variant={isCompact ? 'figureSmall' : 'figure'}
+            color={type === value ? 'price' : 'text'}
+          />
+        );
         return (
           <Card
             key={type}
             selected={type === value}
             accessibilityLabel={`${name}, ${formatMoney(fares[type])}, ${seats}`}
             onPress={() => type !== value && onChange(type)}
-            style={styles.option}
+            style={[styles.option, isCompact && styles.compactOption]}
           >
-            <VehicleArtwork type={type} />
-            <View style={styles.texts}>
+            <VehicleArtwork type={type} width={isCompact ? 52 : undefined} />
+            <View style={!isCompact && styles.texts}>
               <Text variant="cardTitle">{name}</Text>
-              <Text variant="secondary" color="textSecondary">
-                {seats}
-              </Text>
+              {isCompact ? (
+                fare
+              ) : (
+                <Text variant="secondary" color="textSecondary">
+                  {seats}
+                </Text>
+              )}
             </View>
-            <Money amount={fares[type]} color={type === value ? 'price' : 'text'} />
+            {!isCompact && fare}
           </Card>
         );
       })}
@@ -50,5 +68,13 @@ export function VehicleOptions({ fares, value, onChange }: VehicleOptionsProps) 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
   option: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  compactOptions: { flexDirection: 'row' },
+  compactOption: {
+    flex: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   texts: { flex: 1 },
 });

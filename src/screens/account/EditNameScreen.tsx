@@ -9,7 +9,6 @@ import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/Toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUser } from '../../store/serverStateStore';
 import { nameSchema } from '../../utils/typedInput';
@@ -25,10 +24,7 @@ export function EditNameScreen() {
 
   const saveName = form.handleSubmit((values) =>
     updateMe.mutate(values, {
-      onSuccess() {
-        showToast(t('account.editName.saved'));
-        closeScreen();
-      },
+      onSuccess: () => closeScreen(),
       onError: (error) => setServerError(form, error),
     }),
   );

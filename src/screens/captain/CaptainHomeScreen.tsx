@@ -14,6 +14,7 @@ import { MapScreen } from '../../components/map/MapScreen';
 import { VehicleMarker } from '../../components/map/VehicleMarker';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useIsBefore } from '../../hooks/useCountdown';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOfflineTiles } from '../../hooks/useOfflineTiles';
 
 /** The server matches a captain only while her latest ping is this recent. */
@@ -28,6 +29,8 @@ export function CaptainHomeScreen() {
   const hasRecentPing = useIsBefore(lastPingAt && Date.parse(lastPingAt) + PING_LIFETIME_MS);
   const fix = useCaptainFix();
   const pickup = hasRecentPing ? requests.cards[0]?.pickup : undefined;
+  // A short window has room for the way to the pickup or for her earnings, but not for both.
+  const hidesEarnings = useIsShortWindow() && pickup !== undefined;
   useOfflineTiles(fix);
 
   function renderSheetContent() {
@@ -45,12 +48,12 @@ export function CaptainHomeScreen() {
   return (
     <MapScreen
       aboveTabBar
-      maxHeightRatio={0.52}
+      maxHeightRatio={0.56}
       focus={[fix, pickup].filter((point) => point !== undefined)}
       header={
         <>
           <AvailabilityCard availability={availability} />
-          {captain?.status === 'approved' && <EarningsRow captain={captain} />}
+          {captain?.status === 'approved' && !hidesEarnings && <EarningsRow captain={captain} />}
         </>
       }
       markers={

@@ -15,7 +15,6 @@ import { SAVED_PLACE_ICONS } from '../../components/places/placeIcons';
 import { RemovePlaceButton } from '../../components/places/RemovePlaceButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { showToast } from '../../components/Toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { radius } from '../../themes';
@@ -41,10 +40,7 @@ export function SavedPlaceFormScreen({ route }: ScreenProps<'SavedPlaceForm'>) {
     savePlace.mutate(
       { ...place, ...values },
       {
-        onSuccess() {
-          showToast(t('places.saved.savedToast'));
-          closeScreen();
-        },
+        onSuccess: () => closeScreen(),
         onError: (error) => setServerError(form, error),
       },
     ),

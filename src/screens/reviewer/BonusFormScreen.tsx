@@ -18,7 +18,6 @@ import { FormTextField } from '../../components/FormTextField';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import { showToast } from '../../components/Toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -36,10 +35,7 @@ export function BonusFormScreen({ route }: ScreenProps<'BonusForm'>) {
 
   const submit = form.handleSubmit((rule) =>
     mutation.mutate(rule, {
-      onSuccess: () => {
-        showToast(t('bonuses.form.saved'), 'success');
-        closeScreen();
-      },
+      onSuccess: () => closeScreen(),
       onError: (error) => setServerError(form, error),
     }),
   );

@@ -2,7 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -18,6 +18,7 @@ import { StageSyncBanner } from '../../components/trip/StageSyncBanner';
 import { StepsCard } from '../../components/trip/StepsCard';
 import { TripHeader } from '../../components/trip/TripHeader';
 import { TripMapScreen } from '../../components/trip/TripMapScreen';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOwnPosition } from '../../components/trip/useOwnPosition';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -25,15 +26,13 @@ import { usePlatform } from '../../services/PlatformContext';
 import { shadows } from '../../themes';
 import { getNextStop, type ActiveTrip } from '../../utils/tripStatus';
 
-/** Below this height the cancel button scrolls with the sheet, which leaves room for the map. */
-const MIN_TALL_WINDOW_HEIGHT = 720;
-
 export function CaptainTripScreen({ trip }: { trip: ActiveTrip }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { device, links, location } = usePlatform();
   const permission = usePermission(location);
-  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  // In a short window the cancel button scrolls with the sheet, which leaves room for the map.
+  const isShortWindow = useIsShortWindow();
   const stop = getNextStop(trip);
 
   useOwnPosition(trip.id, permission.status === 'granted');

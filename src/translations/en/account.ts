@@ -2,7 +2,7 @@ export const account = {
   settings: 'Settings',
   language: 'Language',
   savedPlaces: { title: 'Saved places', detail: 'Home, work and places you go often' },
-  editName: { title: 'Edit name', saved: 'Your name is saved.' },
+  editName: { title: 'Edit name' },
   roles: {
     label: 'Use Saheli as',
     passenger: 'Passenger',

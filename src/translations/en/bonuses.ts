@@ -34,6 +34,5 @@ export const bonuses = {
     dayEarlier: '{{label}}: one day earlier',
     dayLater: '{{label}}: one day later',
     save: 'Save bonus',
-    saved: 'Bonus saved',
   },
 };

@@ -41,7 +41,6 @@ export const places = {
     nameRequired: 'Give this place a name.',
     addressLabel: 'Address',
     addressHint: 'Add a house or gate number to help your captain.',
-    savedToast: 'Place saved',
     remove: 'Remove place',
     removeTitle: 'Remove {{label}}?',
     removeMessage: 'You can save it again at any time.',

@@ -4,7 +4,7 @@ export const account: typeof english = {
   settings: 'سیٹنگز',
   language: 'زبان',
   savedPlaces: { title: 'محفوظ جگہیں', detail: 'گھر، دفتر اور جہاں آپ اکثر جاتی ہیں' },
-  editName: { title: 'نام بدلیں', saved: 'آپ کا نام محفوظ ہو گیا۔' },
+  editName: { title: 'نام بدلیں' },
   roles: {
     label: 'موڈ چنیں',
     passenger: 'مسافر',

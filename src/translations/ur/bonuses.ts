@@ -36,6 +36,5 @@ export const bonuses: typeof english = {
     dayEarlier: '{{label}}: ایک دن پہلے',
     dayLater: '{{label}}: ایک دن بعد',
     save: 'بونس محفوظ کریں',
-    saved: 'بونس محفوظ ہو گیا',
   },
 };

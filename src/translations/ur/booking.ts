@@ -64,7 +64,7 @@ export const booking: typeof english = {
     raised: 'کپتانوں کو اب آپ کی {{amount, ltr}} کی پیشکش نظر آ رہی ہے',
     cancel: 'درخواست منسوخ کریں',
     cancelTitle: 'یہ درخواست منسوخ کر دیں؟',
-    cancelMessage: 'یہ کپتانوں کو نظر نہیں آئے گی۔ کوئی رقم نہیں کٹے گی۔',
+    cancelMessage: 'یہ کپتانوں کو نظر نہیں آئے گی۔ منسوخ کرنے کے کوئی پیسے نہیں لگتے۔',
     cancelConfirm: 'جی، منسوخ کریں',
     keepWaiting: 'انتظار جاری رکھیں',
   },

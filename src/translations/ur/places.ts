@@ -43,7 +43,6 @@ export const places: typeof english = {
     nameRequired: 'اس جگہ کا نام لکھیں۔',
     addressLabel: 'پتہ',
     addressHint: 'کپتان کی آسانی کے لیے مکان یا گیٹ نمبر بھی لکھ دیں۔',
-    savedToast: 'جگہ محفوظ ہو گئی',
     remove: 'جگہ ہٹائیں',
     removeTitle: '{{label}} کو ہٹا دیں؟',
     removeMessage: 'آپ اسے جب چاہیں دوبارہ محفوظ کر سکتی ہیں۔',
