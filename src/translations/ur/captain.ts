@@ -40,7 +40,7 @@ export const captain: typeof english = {
     },
     locked: {
       reason: '{{countdown, ltr}} کا وقفہ باقی ہے',
-      title: 'درخواستیں کچھ دیر کے لیے بند ہیں',
+      title: 'درخواستیں ابھی بند ہیں',
       message: 'آپ نے آج کئی سفر منسوخ کیے ہیں۔ وقفہ ختم ہونے پر آپ آن لائن ہو سکیں گی۔',
       action: 'میرے سفر دیکھیں',
     },

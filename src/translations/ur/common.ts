@@ -16,7 +16,7 @@ export const common: typeof english = {
   plate: 'نمبر پلیٹ {{plate, ltr}}',
   stars_one: '{{count}} ستارہ',
   stars_other: '{{count}} ستارے',
-  stepProgress: '{{total}} میں سے مرحلہ {{step}}',
+  stepProgress: 'مرحلہ {{step}} از {{total}}',
   loadFailed: 'یہ لوڈ نہیں ہو سکا',
   offlineTitle: 'آپ آف لائن ہیں',
   offlineMessage: 'اپنا موبائل ڈیٹا یا وائی فائی دیکھ لیں۔ انٹرنیٹ آتے ہی یہ لوڈ ہو جائے گا۔',
