@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
 import { ConfirmDialogHost } from './components/ConfirmDialog';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { TapShield } from './components/TapShield';
 import { ToastHost } from './components/Toast';
 import { useInitialLayoutDirection } from './hooks/useLanguage';
 import { useStartup } from './hooks/useStartup';
@@ -59,6 +60,7 @@ export function AppProviders({ adapters, apiUrl, children }: AppProps & { childr
             {children}
             <ConfirmDialogHost />
             <ToastHost />
+            <TapShield />
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </QueryClientProvider>

@@ -10,6 +10,7 @@ export async function searchDestination(page: Page, t: TFunction, text: string) 
 /** Drags the map by the given distance, starting from an area that no control covers. */
 export async function dragMap(page: Page, x: number, y: number) {
   await page.locator('[data-testid="map"][aria-busy="false"]:visible').last().waitFor();
+  await page.getByTestId('tapShield').waitFor({ state: 'detached' });
   await page.mouse.move(120, 160);
   await page.mouse.down();
   await page.mouse.move(120 + x, 160 + y, { steps: 4 });

@@ -34,6 +34,13 @@ export function confirmAction(options: ConfirmOptions): Promise<boolean> {
   );
 }
 
+/** Declines the open question, unless it is shown over a modal sheet. */
+export function dismissRootConfirmation() {
+  if (useConfirmationStore.getState().hostIds.length === 1) {
+    settleConfirmation(false);
+  }
+}
+
 /** Returns a function that unregisters the host, and declines a question if no host remains. */
 function registerHost(hostId: string) {
   useConfirmationStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));

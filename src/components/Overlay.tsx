@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { colors } from '../themes';
+import { blockTapsBriefly, TapShield } from './TapShield';
 
 type OverlayProps = {
   visible: boolean;
@@ -13,6 +14,14 @@ type OverlayProps = {
 };
 
 export function Overlay({ visible, scrim, onClose, children }: OverlayProps) {
+  useLayoutEffect(() => {
+    if (!visible) {
+      return undefined;
+    }
+    blockTapsBriefly();
+    return blockTapsBriefly;
+  }, [visible]);
+
   return (
     <Modal
       visible={visible}
@@ -30,6 +39,7 @@ export function Overlay({ visible, scrim, onClose, children }: OverlayProps) {
           style={StyleSheet.absoluteFill}
         />
         {children}
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,6 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 
+import { dismissRootConfirmation } from '../components/ConfirmDialog';
+import { blockTapsBriefly, useBlockTapsOnChange } from '../components/TapShield';
 import { EditNameScreen } from '../screens/account/EditNameScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
@@ -48,6 +51,9 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
   const flow = useFlow();
   const tripId = useFollowedTripStore((followed) => followed.tripId);
   const direction = useIsRtl() ? 'rtl' : 'ltr';
+  useBlockTapsOnChange(flow);
+  // A question belongs to the flow in which it was asked.
+  useEffect(() => dismissRootConfirmation, [flow]);
 
   return (
     <NavigationContainer
@@ -57,7 +63,10 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ focus: blockTapsBriefly }}
+      >
         <Stack.Screen name="Main" component={MainScreen} />
 
         {/* These screens close when the flow changes. */}

@@ -7,7 +7,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { clearDraft } from '../../store/applicationDraftStore';
 import { spacing } from '../../themes';
 import { confirmAction } from '../ConfirmDialog';
+import { HelpButton } from '../help/HelpButton';
 import { IconButton } from '../IconButton';
+import { Row } from '../Row';
 import { Screen } from '../Screen';
 import { StageProgress } from '../StageProgress';
 import { APPLICATION_STEPS, type ApplicationStep } from './useApplicationSteps';
@@ -40,7 +42,10 @@ export function StepScreen({ step, footer, children }: StepScreenProps) {
       title={t(`onboarding.steps.${step}`)}
       subtitle={t('common.stepProgress', progress)}
       trailing={
-        <IconButton icon={Trash} label={t('onboarding.discard.label')} onPress={discardDraft} />
+        <Row>
+          <IconButton icon={Trash} label={t('onboarding.discard.label')} onPress={discardDraft} />
+          <HelpButton />
+        </Row>
       }
       banner={
         <View style={styles.progress}>

@@ -10,6 +10,7 @@ import { Pill } from '../Pill';
 import { QueryView } from '../QueryView';
 import { SheetHeader } from '../SheetHeader';
 import { SkeletonCards } from '../Skeleton';
+import { useBlockTapsOnChange } from '../TapShield';
 import { showErrorToast, showToast } from '../Toast';
 import { OfferActions } from './OfferActions';
 import { RequestSummaryCard } from './RequestSummaryCard';
@@ -20,6 +21,7 @@ export function RequestList({ query, cards, offer }: RequestCards) {
   const { t } = useTranslation();
   const sendOffer = useSendOfferMutation();
   const pendingOffer = sendOffer.isPending ? sendOffer.variables : undefined;
+  useBlockTapsOnChange(cards[0]?.id ?? '');
 
   useServerEvent('offer.declined', () => showToast(t('captain.offer.declined'), 'info'));
   useServerEvent('offer.expired', () => showToast(t('captain.offer.expired'), 'info'));

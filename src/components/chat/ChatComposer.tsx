@@ -8,6 +8,7 @@ import { spacing } from '../../themes';
 import type { TripRole } from '../../utils/tripStatus';
 import { Chip } from '../Chip';
 import { MessageComposer } from '../MessageComposer';
+import { blockTapsBriefly } from '../TapShield';
 
 const MAX_MESSAGE_LENGTH = 500;
 
@@ -26,6 +27,11 @@ export function ChatComposer({ trip, role }: { trip: Trip; role: TripRole }) {
   const sendMessage = (body: string) =>
     enqueueOutboxItem({ kind: 'message', tripId: trip.id, body });
 
+  function sendQuickReply(body: string) {
+    blockTapsBriefly();
+    sendMessage(body);
+  }
+
   function sendDraft(body: string) {
     sendMessage(body);
     setDraft('');
@@ -42,7 +48,7 @@ export function ChatComposer({ trip, role }: { trip: Trip; role: TripRole }) {
       >
         {QUICK_REPLIES[role].map((key) => {
           const reply = t(`chat.quickReplies.${key}`);
-          return <Chip key={key} label={reply} onPress={() => sendMessage(reply)} />;
+          return <Chip key={key} label={reply} onPress={() => sendQuickReply(reply)} />;
         })}
       </ScrollView>
       <MessageComposer

@@ -10,6 +10,7 @@ import { formatMoney } from '../../utils/format';
 import { getFirstName } from '../../utils/text';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
+import { useBlockTapsOnChange } from '../TapShield';
 
 /** Queues the captain's next stage, so that it works the same with and without a network. */
 export function StageButton({ trip }: { trip: Trip }) {
@@ -18,6 +19,7 @@ export function StageButton({ trip }: { trip: Trip }) {
   const name = getFirstName(trip.passenger.name);
   const amount = formatMoney(trip.fare);
   const closeDialog = () => setDialog(undefined);
+  useBlockTapsOnChange(trip.status);
 
   function queueStage(input: Schemas['StageInput']) {
     closeDialog();

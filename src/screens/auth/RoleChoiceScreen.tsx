@@ -11,7 +11,9 @@ import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
 import { FieldError } from '../../components/FieldError';
 import { FormTextField } from '../../components/FormTextField';
+import { HelpButton } from '../../components/help/HelpButton';
 import { Logo } from '../../components/Logo';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSignOut } from '../../hooks/useSignOut';
@@ -51,13 +53,16 @@ export function RoleChoiceScreen() {
       hideBack
       leading={<Logo />}
       trailing={
-        <Button
-          variant="secondary"
-          compact
-          label={t('auth.role.otherNumber')}
-          pending={isSigningOut}
-          onPress={signOut}
-        />
+        <Row>
+          <Button
+            variant="secondary"
+            compact
+            label={t('auth.role.otherNumber')}
+            pending={isSigningOut}
+            onPress={signOut}
+          />
+          <HelpButton />
+        </Row>
       }
       footer={
         <>

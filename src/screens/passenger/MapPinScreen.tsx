@@ -1,16 +1,19 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { usePointNames } from '../../api/places';
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { HelpButton } from '../../components/help/HelpButton';
 import { ListRow } from '../../components/ListRow';
 import { DEFAULT_CENTER } from '../../components/map/camera';
 import { MapScreen } from '../../components/map/MapScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { usePlacePicker } from '../../components/places/usePlacePicker';
+import { Row } from '../../components/Row';
 import { SheetHeader } from '../../components/SheetHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Coordinates } from '../../services/mapAdapter';
@@ -39,7 +42,12 @@ export function MapPinScreen({ route: { params } }: ScreenProps<'MapPin'>) {
   return (
     <MapScreen
       focus={[point]}
-      header={<BackButton floating />}
+      header={
+        <Row spread style={styles.header}>
+          <BackButton floating />
+          <HelpButton floating />
+        </Row>
+      }
       pin={{ shape: target === 'pickup' ? 'dot' : 'pin', onMove: setPoint }}
       footer={
         <Button
@@ -66,3 +74,7 @@ export function MapPinScreen({ route: { params } }: ScreenProps<'MapPin'>) {
     </MapScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { pointerEvents: 'box-none' },
+});

@@ -179,3 +179,26 @@ it('opens the fare preview to change an expired request', async () => {
 
   expect(await screen.findByRole('button', { name: 'Drop-off: NUST, H-12' })).toBeOnTheScreen();
 });
+
+it('closes the question about cancelling when the request ends', async () => {
+  await renderOffers();
+  await pressButton('Cancel request');
+  await screen.findByText('Cancel this request?');
+
+  await closeRequest(buildRequest({ status: 'expired' }));
+
+  expect(await screen.findByText('No captain this time')).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel this request?')).not.toBeOnTheScreen();
+});
+
+it('offers to rebook an expired request only after she leaves Help', async () => {
+  fakeApi.on('get', '/reports', { items: [] });
+  await renderOffers();
+  await pressButton('Help');
+
+  await closeRequest(buildRequest({ status: 'expired' }));
+
+  expect(screen.queryByText('No captain this time', { includeHiddenElements: true })).toBeNull();
+  await pressButton('Back');
+  expect(await screen.findByText('No captain this time')).toBeOnTheScreen();
+});

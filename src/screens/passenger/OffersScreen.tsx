@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { RideRequest } from '../../api/types';
 import { OfferList } from '../../components/booking/OfferList';
@@ -8,9 +9,12 @@ import { RequestTimer } from '../../components/booking/RequestTimer';
 import { SearchingMarker } from '../../components/booking/SearchingMarker';
 import { useOfferAlerts } from '../../components/booking/useOfferAlerts';
 import { useOutstandingOffers } from '../../components/booking/useOutstandingOffers';
+import { HelpButton } from '../../components/help/HelpButton';
 import { MapScreen } from '../../components/map/MapScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { Row } from '../../components/Row';
 import { SheetHeader } from '../../components/SheetHeader';
+import { useBlockTapsOnChange } from '../../components/TapShield';
 import { resetBookingDraft } from '../../store/bookingDraftStore';
 import { setLastRequestId } from '../../store/lastRequestStore';
 import { useServerState } from '../../store/serverStateStore';
@@ -26,6 +30,8 @@ function Offers({ request }: { request: RideRequest }) {
   const { t } = useTranslation();
   const offers = useOutstandingOffers(request.id);
   useOfferAlerts(offers);
+  // An offer that arrives or leaves moves another Accept button under her thumb.
+  useBlockTapsOnChange([request.offeredFare, ...offers.map(({ id }) => id)].join());
 
   // This also runs when the booking's response was lost and the state revealed the request.
   useEffect(() => {
@@ -37,6 +43,11 @@ function Offers({ request }: { request: RideRequest }) {
     <MapScreen
       maxHeightRatio={0.74}
       focus={[request.pickup]}
+      header={
+        <Row style={styles.header}>
+          <HelpButton floating />
+        </Row>
+      }
       markers={<SearchingMarker position={request.pickup} />}
     >
       <SheetHeader
@@ -57,3 +68,7 @@ function Offers({ request }: { request: RideRequest }) {
     </MapScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ExpiredRequestSheet } from '../../components/booking/ExpiredRequestSheet';
@@ -35,6 +36,7 @@ function getPartOfDay() {
 export function PassengerHomeScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const name = getFirstName(useUser().name);
   const gps = useGpsPickup();
   const pickup = useBookingDraftStore((draft) => draft.pickup);
@@ -70,7 +72,7 @@ export function PassengerHomeScreen() {
           onChoose={picker.choosePlace}
         />
       </MapScreen>
-      {lastRequestId && <ExpiredRequestSheet requestId={lastRequestId} />}
+      {isFocused && lastRequestId && <ExpiredRequestSheet requestId={lastRequestId} />}
     </>
   );
 }

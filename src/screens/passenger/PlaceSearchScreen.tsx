@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { useStopAddress } from '../../components/booking/useStopAddress';
+import { HelpButton } from '../../components/help/HelpButton';
 import { IconButton } from '../../components/IconButton';
 import { PlaceResults } from '../../components/places/PlaceResults';
 import { PlaceShortcuts } from '../../components/places/PlaceShortcuts';
@@ -48,6 +49,7 @@ export function PlaceSearchScreen({ navigation, route: { params } }: ScreenProps
     <Screen
       title={t(`places.titles.${params.target}`)}
       subtitle={origin && t('places.search.from', { address })}
+      trailing={<HelpButton />}
       banner={
         <TextField
           label={t('places.search.label')}

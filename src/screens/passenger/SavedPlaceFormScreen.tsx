@@ -9,6 +9,7 @@ import { useSavePlaceMutation } from '../../api/savedPlaces';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { FormTextField } from '../../components/FormTextField';
+import { HelpButton } from '../../components/help/HelpButton';
 import { DropoffMarker } from '../../components/map/MapMarkers';
 import { MapSurface } from '../../components/map/MapSurface';
 import { SAVED_PLACE_ICONS } from '../../components/places/placeIcons';
@@ -54,7 +55,11 @@ export function SavedPlaceFormScreen({ route }: ScreenProps<'SavedPlaceForm'>) {
   );
 
   return (
-    <Screen title={isNew ? t('places.saved.formTitle') : place.label} footer={footer}>
+    <Screen
+      title={isNew ? t('places.saved.formTitle') : place.label}
+      trailing={<HelpButton />}
+      footer={footer}
+    >
       <View style={styles.map}>
         <MapSurface focus={[place]}>
           <DropoffMarker position={place} />
