@@ -31,6 +31,9 @@ export function useDiscardGuard(hasChanges: boolean) {
 
   return function closeScreen() {
     isSaved.current = true;
-    navigation.goBack();
+    // She may have left while the save was pending.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 }

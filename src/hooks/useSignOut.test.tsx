@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi } from '../../test/fakeApi';
+import { buildCaptainState } from '../../test/fixtures';
 import { renderWithProviders } from '../../test/renderApp';
 import { pressButton } from '../../test/tripScenarios';
 import { Button } from '../components/Button';
@@ -48,4 +49,17 @@ it('warns that unsent items will be lost', async () => {
   await openDialog();
 
   expect(screen.getByText(/^1 message, report or trip update is not sent yet/)).toBeOnTheScreen();
+});
+
+it('asks the server to take an online captain offline', async () => {
+  fakeApi.fail('put', '/captain/availability', 'NETWORK');
+  fakeApi.on('delete', '/auth/sessions/current', undefined);
+  await renderWithProviders(<SignOutButton />, { state: buildCaptainState({ online: true }) });
+  await pressButton('Open dialog');
+
+  await confirmSignOut();
+
+  expect(fakeApi.getRequests('put', '/captain/availability')).toMatchObject([
+    { body: { online: false } },
+  ]);
 });

@@ -15,6 +15,8 @@ type BookingDraft = {
   /** Absent while she offers the estimate. */
   offeredFare?: number;
   pickupNote: string;
+  /** True while the draft is a copy of an earlier ride. */
+  isRebooking?: boolean;
 };
 
 /** A smaller movement is GPS noise. */
@@ -82,5 +84,12 @@ type EarlierRide = {
 
 /** Fills the draft from an earlier ride, for the fare preview to show. */
 export function rebookRoute({ pickup, dropoff, vehicleType, pickupNote = '' }: EarlierRide) {
-  changeRide({ pickup, dropoff, vehicleType, pickupNote, followsGps: false });
+  changeRide({ pickup, dropoff, vehicleType, pickupNote, followsGps: false, isRebooking: true });
+}
+
+/** Keeps the pickup and the note of an earlier ride out of her next booking. */
+export function discardRebooking() {
+  if (useBookingDraftStore.getState().isRebooking) {
+    resetBookingDraft();
+  }
 }

@@ -3,10 +3,17 @@ import { useState } from 'react';
 import { ApiError } from '../../api/ApiError';
 import { useSubmitApplicationMutation, type ApplicationDetails } from '../../api/application';
 import { getErrorMessage } from '../../api/errorMessage';
+import { navigationRef } from '../../navigation/navigationRef';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { clearDraft, useApplicationDraftStore } from '../../store/applicationDraftStore';
 import { showErrorToast } from '../Toast';
-import { PHOTO_STEPS } from './useApplicationSteps';
+import { APPLICATION_STEPS, PHOTO_STEPS } from './useApplicationSteps';
+
+/** An upload can take minutes, during which she may leave the application. */
+function isApplicationOpen(): boolean {
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  return routes.some(({ name }) => APPLICATION_STEPS.some((step) => step === name));
+}
 
 /** Submits the draft. A refusal that names a field opens the step of that field. */
 export function useSubmitDraft() {
@@ -18,7 +25,9 @@ export function useSubmitDraft() {
     const field = (error instanceof ApiError && error.detail.field) || '';
     const message = getErrorMessage(error);
 
-    if (field === 'photoId' || field === 'selfieId') {
+    if (!isApplicationOpen()) {
+      showErrorToast(error);
+    } else if (field === 'photoId' || field === 'selfieId') {
       // The server deletes the uploads of a draft that has waited for too long.
       const kind = field === 'photoId' ? 'photo' : 'selfie';
       useApplicationDraftStore.setState({ [kind]: undefined });
@@ -38,7 +47,9 @@ export function useSubmitDraft() {
     setErrorMessage(undefined);
     try {
       await mutateAsync(details);
-      navigation.popTo('Onboarding');
+      if (isApplicationOpen()) {
+        navigation.popTo('Onboarding');
+      }
       clearDraft();
     } catch (error) {
       showRefusal(error);

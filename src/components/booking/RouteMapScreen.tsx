@@ -15,6 +15,8 @@ import { Row } from '../Row';
 
 /** In a shorter window the arc is so small that a label on it would hide both of its ends. */
 const ARC_LABEL_MINIMUM_HEIGHT = 780;
+/** The same holds for a shorter route, because the zoom is limited. */
+const ARC_LABEL_MINIMUM_DISTANCE_M = 3000;
 
 type RouteMapScreenProps = {
   pickup: Coordinates;
@@ -27,7 +29,9 @@ type RouteMapScreenProps = {
 /** A map of a route with its distance and duration, above a tall sheet. */
 export function RouteMapScreen({ pickup, dropoff, route, ...sheet }: RouteMapScreenProps) {
   const { t } = useTranslation();
-  const isLabelOnArc = useWindowDimensions().height >= ARC_LABEL_MINIMUM_HEIGHT;
+  const isLabelOnArc =
+    useWindowDimensions().height >= ARC_LABEL_MINIMUM_HEIGHT &&
+    (route?.distanceM ?? 0) >= ARC_LABEL_MINIMUM_DISTANCE_M;
   const label =
     route &&
     t('booking.fare.distanceAndDuration', {

@@ -1,6 +1,7 @@
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { useTranslation } from 'react-i18next';
 
+import { useStateQuery } from '../../api/state';
 import { useIsBefore } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTrackingStore } from '../../store/trackingStore';
@@ -14,6 +15,9 @@ export function NotReceivingNotice({ blocker }: { blocker: OnlineBlocker | undef
   const hasNetwork = useIsOnline();
   const hasRecentFix = useIsBefore(useTrackingStore((tracking) => tracking.fixValidUntilMs));
   const isLocationOff = blocker === 'locationDenied' || blocker === 'locationDisabled';
+
+  // Only `/me/state` says that a ping has arrived again, so it is polled at the short interval.
+  useStateQuery(false);
 
   function getCause() {
     if (!hasNetwork) {

@@ -6,6 +6,8 @@ import { fakeSocket } from '../../../test/fakeSocket';
 import { buildReport, buildState, buildTimestamp, buildTrip } from '../../../test/fixtures';
 import { renderApp, renderWithProviders, restartApp } from '../../../test/renderApp';
 import type { LocationFix } from '../../services/adapters';
+import { useOutboxStore } from '../../store/outboxStore';
+import { clearSession } from '../../store/sessionStore';
 import { SosButton } from './SosButton';
 
 const POSITION = { lat: 33.6768, lng: 73.0262 };
@@ -154,3 +156,16 @@ it.each([
     expect(screen.queryAllByRole('button', { name: 'SOS' })).toHaveLength(expectedCount);
   },
 );
+
+it('drops a position that arrives after she has signed out', async () => {
+  const { location } = await openSheet();
+  const resolvers: ((fix: LocationFix) => void)[] = [];
+  location.getCurrentFix.mockReturnValue(new Promise((resolve) => resolvers.push(resolve)));
+  await pressButton('Alert Saheli');
+  await screen.findByText('Saheli has your alert');
+
+  await act(async () => clearSession());
+  await act(async () => resolvers[0]?.({ ...POSITION, heading: 0, accuracyM: 5, timestamp: 0 }));
+
+  expect(useOutboxStore.getState().items).toEqual([]);
+});

@@ -3,6 +3,7 @@ import { enqueueOutboxItem, useOutboxItems } from '../../realtime/outbox';
 import type { LocationAdapter } from '../../services/adapters';
 import { locatePhone } from '../../services/locate';
 import { useOutboxStore } from '../../store/outboxStore';
+import { useSessionStore } from '../../store/sessionStore';
 
 /** A cold GPS can take minutes, and a late position still helps the reviewers. */
 const FIX_TIMEOUT_MS = 3 * 60_000;
@@ -22,10 +23,12 @@ function clearEarlierResult(tripId: string) {
 
 /** Queues the alert without waiting for GPS, then queues the position as soon as there is a fix. */
 export async function sendSosAlert(tripId: string, location: LocationAdapter) {
+  const { token } = useSessionStore.getState();
   clearEarlierResult(tripId);
   enqueueOutboxItem({ kind: 'sos', tripId, input: {} });
   const result = await locatePhone(location, FIX_TIMEOUT_MS);
-  if (result.status === 'found') {
+  // After a sign-out, her position must not enter the outbox of the next user.
+  if (result.status === 'found' && token === useSessionStore.getState().token) {
     const { lat, lng } = result.fix;
     enqueueOutboxItem({ kind: 'sos', tripId, input: { lat, lng } });
   }

@@ -161,3 +161,14 @@ describe('without a stored ping for 60 s', () => {
     expect(screen.getByText(/Requests return when you reconnect/)).toBeOnTheScreen();
   });
 });
+
+it('shows requests within 5 s of the first ping after an interruption', async () => {
+  jest.useFakeTimers();
+  await renderOnlineHome({ lastPingAt: buildTimestamp(-61) });
+  await screen.findByText('You are not receiving requests');
+  fakeApi.updateState(buildCaptainState({ online: true, lastPingAt: buildTimestamp() }));
+
+  await act(() => jest.advanceTimersByTimeAsync(5100));
+
+  expect(screen.getByText('Nearby requests')).toBeOnTheScreen();
+});

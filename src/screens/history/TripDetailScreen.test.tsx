@@ -102,3 +102,12 @@ it('cannot rebook a trip whose addresses were erased', async () => {
   expect(screen.getByText('Deleted account')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Book again' })).not.toBeOnTheScreen();
 });
+
+it('forgets the earlier pickup and note when she backs out of booking again', async () => {
+  await renderTrip({ pickupNote: 'Gate 2' });
+  await userEvent.press(screen.getByRole('button', { name: 'Book again' }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(useBookingDraftStore.getState()).toMatchObject({ followsGps: true, pickupNote: '' });
+});

@@ -102,6 +102,22 @@ describe('submission', () => {
     expect(await screen.findByRole('button', { name: 'Take selfie' })).toBeOnTheScreen();
   });
 
+  it('leaves her where she is when it succeeds after she has left', async () => {
+    const resolvers: ((application: ReturnType<typeof buildApplication>) => void)[] = [];
+    fakeApi.on(
+      'put',
+      '/captain/application',
+      () => new Promise((resolve) => resolvers.push(resolve)),
+    );
+    await submitDraft();
+    await waitFor(() => expect(resolvers).toHaveLength(1));
+    await pressButton('Back');
+
+    await act(async () => resolvers[0]?.(buildApplication()));
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
   it('keeps the summary when the network fails', async () => {
     fakeApi.fail('put', '/captain/application', 'NETWORK');
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateRequestMutation } from '../../api/requests';
@@ -14,6 +15,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { showErrorToast } from '../../components/Toast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
+  discardRebooking,
   setOfferedFare,
   setVehicleType,
   useBookingDraftStore,
@@ -23,6 +25,7 @@ import { formatMoney } from '../../utils/format';
 
 export function FarePreviewScreen() {
   const { pickup, dropoff } = useBookingDraftStore();
+  useEffect(() => discardRebooking, []);
 
   // The draft is emptied by a booking, just before this screen closes.
   return pickup && dropoff ? <FarePreview pickup={pickup} dropoff={dropoff} /> : null;

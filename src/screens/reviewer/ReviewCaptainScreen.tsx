@@ -35,7 +35,7 @@ export function ReviewCaptainScreen({ navigation, route }: ScreenProps<'ReviewCa
           <ApplicationDecision
             captainId={captainId}
             application={application}
-            onDecided={navigation.goBack}
+            onDecided={() => navigation.isFocused() && navigation.goBack()}
             onOutdated={query.refetch}
           />
         )

@@ -4,6 +4,7 @@ import { fakeApi } from '../../../test/fakeApi';
 import { buildReport, buildTrip } from '../../../test/fixtures';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
+import { saveReportDraft } from '../../store/reportDraftStore';
 
 const DESCRIPTION = 'I left a brown wallet 👛';
 
@@ -127,4 +128,15 @@ it('returns a refused report to the form with its text', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Edit and send again' }));
 
   expect(screen.getByLabelText('What happened?')).toHaveDisplayValue(DESCRIPTION);
+});
+
+it('keeps a typed draft below a prefilled description', async () => {
+  saveReportDraft({ description: DESCRIPTION });
+
+  await renderApp({ route: ['ReportForm', { description: 'My top-up failed.' }] });
+
+  expect(screen.getByLabelText('What happened?')).toHaveDisplayValue(
+    `My top-up failed.\n\n${DESCRIPTION}`,
+    { normalizer: (text) => text },
+  );
 });

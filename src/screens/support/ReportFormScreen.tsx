@@ -15,7 +15,7 @@ import { REPORT_CATEGORIES } from '../../components/reports/reportLabels';
 import { TripPicker } from '../../components/reports/TripPicker';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RootParamList, ScreenProps } from '../../navigation/routes';
 import { enqueueOutboxItem } from '../../realtime/outbox';
 import { saveReportDraft, useReportDraftStore } from '../../store/reportDraftStore';
 import type { TranslationKey } from '../../translations';
@@ -27,11 +27,21 @@ const formSchema = z.object({
   description: createTextSchema(MAX_REPORT_TEXT_LENGTH, 'reports.form.descriptionRequired'),
 });
 
+/** `params` take precedence over the draft, except that no typed description is lost. */
+function getInitialValues(params: RootParamList['ReportForm']) {
+  const draft = useReportDraftStore.getState().report;
+  const typed = draft.description ?? '';
+  const prefilled = params?.description ?? '';
+  const description = typed.includes(prefilled) ? typed : `${prefilled}\n\n${typed}`.trim();
+
+  return { ...draft, ...params, description };
+}
+
 export function ReportFormScreen({ navigation, route }: ScreenProps<'ReportForm'>) {
   const { t } = useTranslation();
-  const form = useForm({
+  const form = useForm<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>({
     resolver: zodResolver(formSchema),
-    defaultValues: { description: '', ...useReportDraftStore.getState().report, ...route.params },
+    defaultValues: getInitialValues(route.params),
   });
   const { control, formState, subscribe } = form;
   const isAboutSafety = useWatch({ control, name: 'category' }) === 'safety';

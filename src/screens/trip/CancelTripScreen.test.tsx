@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildApiError, fakeApi } from '../../../test/fakeApi';
-import { buildRequest, buildTimestamp } from '../../../test/fixtures';
+import { buildRequest, buildTimestamp, buildUser } from '../../../test/fixtures';
 import {
   changeServerTrip,
   emitTripChange,
@@ -105,4 +105,14 @@ it('rebooks the same request in one tap after the captain cancels', async () => 
   expect(fakeApi.getRequests('post', '/requests')).toMatchObject([
     { body: { pickup: request.pickup, pickupNote: 'Gate 2', offeredFare: 520 } },
   ]);
+});
+
+it('does not offer rebooking to a passenger who has been suspended', async () => {
+  await renderPassengerTrip();
+  fakeApi.updateState({ user: buildUser({ suspensionReason: 'Under review' }) });
+
+  await emitTripChange({ status: 'cancelled', cancelledBy: 'reviewer' });
+
+  expect(await screen.findByText('Support cancelled the ride')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Find another captain' })).not.toBeOnTheScreen();
 });

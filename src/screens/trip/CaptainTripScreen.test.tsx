@@ -177,3 +177,12 @@ describe('no-show', () => {
     expect(await screen.findByRole('radio', { name: 'The passenger did not come' })).toBeChecked();
   });
 });
+
+it('asks her to turn on a location switch that is off', async () => {
+  const adapters = createFakeAdapters();
+  adapters.location.isEnabled.mockResolvedValue(false);
+
+  await renderCaptainTrip({}, adapters);
+
+  expect(await screen.findByText('Turn on your location')).toBeOnTheScreen();
+});

@@ -20,6 +20,7 @@ import { TripHeader } from '../../components/trip/TripHeader';
 import { TripMapScreen } from '../../components/trip/TripMapScreen';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOwnPosition } from '../../components/trip/useOwnPosition';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePlatform } from '../../services/PlatformContext';
@@ -33,6 +34,7 @@ export function CaptainTripScreen({ trip }: { trip: ActiveTrip }) {
   const permission = usePermission(location);
   // In a short window the cancel button scrolls with the sheet, which leaves room for the map.
   const isShortWindow = useIsShortWindow();
+  const locationAccess = useLocationAccess();
   const stop = getNextStop(trip);
 
   useOwnPosition(trip.id, permission.status === 'granted');
@@ -67,6 +69,14 @@ export function CaptainTripScreen({ trip }: { trip: ActiveTrip }) {
           icon={MapPinOff}
           message={t('trip.captain.locationDenied')}
           action={{ label: t('trip.captain.allowLocation'), onPress: permission.request }}
+        />
+      )}
+      {locationAccess === 'disabled' && (
+        <Banner
+          tone="failed"
+          icon={MapPinOff}
+          title={t('captain.blockers.locationDisabled.title')}
+          message={t('trip.captain.locationDenied')}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { buildState, buildTimestamp, buildTrip } from '../../../test/fixtures';
@@ -128,4 +128,21 @@ it('rates an earlier trip and goes back', async () => {
 
   expect(await findHome()).toBeOnTheScreen();
   expect(getSentRatings()).toEqual([{ stars: 3, tags: [] }]);
+});
+
+it('closes no other screen when a rating is saved after she has left', async () => {
+  const lastTrip = buildTrip({ status: 'completed', endedAt: buildTimestamp(-7200) });
+  const resolvers: ((trip: typeof lastTrip) => void)[] = [];
+  fakeApi.on('get', '/trips/{id}', lastTrip);
+  fakeApi.on('post', RATING, () => new Promise((resolve) => resolvers.push(resolve)));
+  await renderApp({ route: ['TripDetail', { tripId: lastTrip.id }] });
+  await pressButton('Rate this ride');
+  await chooseStars('3 stars');
+  await pressButton('Send rating');
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await act(async () => resolvers[0]?.({ ...lastTrip, rating: { stars: 3 } }));
+
+  expect(screen.getByRole('heading', { name: 'Trip details' })).toBeOnTheScreen();
 });

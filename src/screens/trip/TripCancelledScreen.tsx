@@ -19,6 +19,7 @@ import { isSafetyReason } from '../../components/trip/cancelReasons';
 import { StageSyncBanner } from '../../components/trip/StageSyncBanner';
 import { useStageAnnouncement } from '../../components/trip/useStageAnnouncement';
 import { dismissTripOutcome } from '../../store/followedTripStore';
+import { useUser } from '../../store/serverStateStore';
 import { getFirstName } from '../../utils/text';
 import type { TripRole } from '../../utils/tripStatus';
 
@@ -31,7 +32,8 @@ export function TripCancelledScreen({ trip, role }: { trip: Trip; role: TripRole
   const name = getFirstName(trip[role === 'captain' ? 'passenger' : 'captain'].name);
   const phase = startedAt ? 'onTrip' : 'beforeStart';
   const title = t(`trip.cancelled.${phase}.${isOwn ? 'own' : otherActor}`, { name });
-  const canRebook = role === 'passenger' && !startedAt;
+  const isSuspended = useUser().suspensionReason !== undefined;
+  const canRebook = role === 'passenger' && !startedAt && !isSuspended;
 
   useStageAnnouncement(trip.status, title);
 

@@ -93,3 +93,13 @@ it('opens her trips', async () => {
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('TripHistory');
 });
+
+it('shows a new rating when she returns to the tab', async () => {
+  await renderPerformance({ ratingAvg: 5 });
+  await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+  fakeApi.on('get', PERFORMANCE, buildPerformance({ ratingAvg: 4.5 }));
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Performance' }));
+
+  expect(await screen.findByLabelText('Rating: 4.5')).toBeOnTheScreen();
+});

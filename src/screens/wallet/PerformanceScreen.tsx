@@ -1,9 +1,12 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import Route from 'lucide-react-native/icons/route';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePerformanceQuery } from '../../api/performance';
+import { invalidateQueries } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { BonusProgressCard } from '../../components/performance/BonusProgressCard';
@@ -21,6 +24,9 @@ export function PerformanceScreen() {
   const navigation = useAppNavigation();
   const [weeksAgo, setWeeksAgo] = useState(0);
   const performanceQuery = usePerformanceQuery(weeksAgo);
+
+  // The tab stays mounted, and no event announces a rating or a new bonus.
+  useFocusEffect(useCallback(() => invalidateQueries(queryKeys.performance), []));
 
   return (
     <TabScreen

@@ -87,3 +87,11 @@ it('keeps the balance when the ledger fails, and retries', async () => {
 
   expect(await screen.findByText('JazzCash top-up')).toBeOnTheScreen();
 });
+
+it('offers the application in place of a top-up until she has applied', async () => {
+  fakeApi.on('get', LEDGER, { items: [] });
+  await renderApp({ state: buildCaptainState({}, { captain: undefined }), tab: 'Wallet' });
+
+  expect(await screen.findByText('Apply first')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Top up' })).not.toBeOnTheScreen();
+});

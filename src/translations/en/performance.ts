@@ -8,7 +8,7 @@ export const performance = {
   dayEarnings: '{{day}}, {{amount}}',
   noData: 'nothing to count yet',
   trips: 'My trips',
-  tripsDetail: 'Routes, fares and ratings',
+  tripsDetail: 'Routes, fares and earnings',
   explanations: 'How we count',
   figures: {
     earnings: {

@@ -11,6 +11,10 @@ export const wallet = {
   trip: 'Trip {{reference}}',
   unpaidDetail: '{{amount}} · {{reason}}',
   approveOnPhone: 'Approve on your phone',
+  noApplication: {
+    title: 'Apply first',
+    message: 'Your wallet opens once you send your captain application.',
+  },
   empty: {
     title: 'Nothing here yet',
     message: 'Your top-ups, trip commissions and bonuses will be listed here.',

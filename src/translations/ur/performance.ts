@@ -10,7 +10,7 @@ export const performance: typeof english = {
   dayEarnings: '{{day}}، {{amount, ltr}}',
   noData: 'ابھی گننے کو کچھ نہیں',
   trips: 'میرے سفر',
-  tripsDetail: 'راستے، کرایے اور ریٹنگ',
+  tripsDetail: 'راستے، کرایے اور کمائی',
   explanations: 'حساب کیسے ہوتا ہے',
   figures: {
     earnings: {

@@ -13,6 +13,10 @@ export const wallet: typeof english = {
   trip: 'سفر {{reference, ltr}}',
   unpaidDetail: '{{amount, ltr}} · {{reason}}',
   approveOnPhone: 'اپنے فون پر منظور کریں',
+  noApplication: {
+    title: 'پہلے درخواست بھیجیں',
+    message: 'کپتان بننے کی درخواست بھیجتے ہی آپ کا والٹ کھل جائے گا۔',
+  },
   empty: {
     title: 'ابھی یہاں کچھ نہیں',
     message: 'آپ کی ڈالی ہوئی رقم، سفروں کا کمیشن اور بونس یہاں نظر آئیں گے۔',
