@@ -1,7 +1,6 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { promisify } from 'node:util';
@@ -9,6 +8,7 @@ import { promisify } from 'node:util';
 export const SERVER_BINARY = path.resolve('build/dev-server');
 
 const BASE_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres:///saheli_dev';
+const READY_LOG_LINE = /server is ready url=(\S+)\n/;
 const READY_POLL_INTERVAL_MS = 50;
 
 const runCommand = promisify(execFile);
@@ -25,14 +25,6 @@ async function runSql(databaseName: string, sql: string): Promise<string> {
   return stdout.trim();
 }
 
-async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
-}
-
 /** A development server process with a database of its own. */
 export class DevServer {
   url = '';
@@ -41,24 +33,23 @@ export class DevServer {
   private process: ChildProcess | undefined;
 
   async start(environment: Record<string, string>) {
-    const address = `127.0.0.1:${await findFreePort()}`;
-    this.url = `http://${address}`;
     this.process = spawn(SERVER_BINARY, {
       env: {
         ...process.env,
         ...environment,
-        HTTP_ADDR: address,
+        HTTP_ADDR: '127.0.0.1:0',
         DATABASE_URL: getDatabaseUrl(this.databaseName),
       },
     });
     this.process.stdout?.on('data', (chunk) => (this.log += chunk));
     this.process.stderr?.on('data', (chunk) => (this.log += chunk));
 
-    while (!(await this.isReady())) {
+    while (!this.url) {
       if (!this.isRunning()) {
         throw new Error(`development server exited before it was ready:\n${this.log}`);
       }
       await delay(READY_POLL_INTERVAL_MS);
+      this.url = READY_LOG_LINE.exec(this.log)?.[1] ?? '';
     }
   }
 
@@ -94,13 +85,6 @@ export class DevServer {
 
   private isRunning(): boolean {
     return this.process?.exitCode === null && this.process.signalCode === null;
-  }
-
-  private isReady(): Promise<boolean> {
-    return fetch(`${this.url}/readyz`).then(
-      (response) => response.ok,
-      () => false,
-    );
   }
 
   private async postDevRoute(route: string, body: object): Promise<Response> {

@@ -38,6 +38,13 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	listener, err := net.Listen("tcp", settings.HTTPAddr)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
+	}
+	if settings.PublicURL.Port() == "0" {
+		settings.PublicURL.Host = listener.Addr().String()
+	}
 	if err := createDatabaseIfMissing(ctx, settings.Database.URL); err != nil {
 		return err
 	}
@@ -67,7 +74,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	// The seed and the simulator use a private port, so that HTTP_ADDR opens only after seeding.
+	// The seed and the simulator use a private port, so that HTTP_ADDR answers only after seeding.
 	internalServer := httptest.NewServer(routes.app.Handler)
 	defer internalServer.Close()
 	signIn := newSignInFunc(routes.app, internalServer)
@@ -78,10 +85,6 @@ func runServer(ctx context.Context) error {
 		return fmt.Errorf("seed photos: %w", err)
 	}
 
-	listener, err := net.Listen("tcp", settings.HTTPAddr)
-	if err != nil {
-		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
-	}
 	slog.Info("server is ready", "url", "http://"+listener.Addr().String())
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return routes.app.Serve(ctx, listener) })
