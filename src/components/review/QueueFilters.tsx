@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import type { QueueFilter } from '../../api/reviewReports';
 import type { Schemas } from '../../api/types';
-import { sizes } from '../../themes';
+import { sizes, spacing } from '../../themes';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
 import { ModalSheet } from '../ModalSheet';
@@ -38,7 +38,7 @@ export function QueueFilters({ filter, counts, onChange }: QueueFiltersProps) {
 
   return (
     <>
-      <Row>
+      <Row style={styles.searchRow}>
         <TextField
           label={t('review.queue.search')}
           hideLabel
@@ -114,6 +114,7 @@ export function QueueFilters({ filter, counts, onChange }: QueueFiltersProps) {
 }
 
 const styles = StyleSheet.create({
+  searchRow: { marginTop: spacing.md },
   search: { flex: 1 },
   activeFilter: { alignSelf: 'flex-start' },
 });

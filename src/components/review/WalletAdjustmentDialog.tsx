@@ -18,7 +18,6 @@ import { Dialog } from '../Dialog';
 import { FieldError } from '../FieldError';
 import { FormTextField } from '../FormTextField';
 import { SegmentedControl } from '../SegmentedControl';
-import { showToast } from '../Toast';
 import { MAX_REASON_LENGTH, reasonSchema } from './ReasonDialog';
 
 const MAX_ADJUSTMENT = 25_000;
@@ -57,7 +56,7 @@ export function WalletAdjustmentDialog({
 
   const submitAdjustment = form.handleSubmit(async ({ direction, amount, reason }) => {
     try {
-      const stored = await adjustWallet.mutateAsync({
+      await adjustWallet.mutateAsync({
         id: adjustmentId,
         amount: direction === 'credit' ? amount : -amount,
         reason,
@@ -66,11 +65,6 @@ export function WalletAdjustmentDialog({
       setAdjustmentId(randomUUID());
       onClose();
       form.reset();
-      showToast(
-        t(stored.amount > 0 ? 'review.wallet.credited' : 'review.wallet.debited', {
-          amount: formatMoney(Math.abs(stored.amount)),
-        }),
-      );
     } catch (error) {
       setServerError(form, error);
     }

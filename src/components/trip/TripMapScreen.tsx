@@ -7,6 +7,7 @@ import {
   useCaptainPosition,
   useCoarseCaptainPosition,
 } from '../../store/captainPositionStore';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getNextStop } from '../../utils/tripStatus';
 import { RouteArc } from '../map/MapLines';
 import { DropoffMarker, PickupMarker } from '../map/MapMarkers';
@@ -46,6 +47,8 @@ export function TripMapScreen({ trip, ...screenProps }: TripMapScreenProps) {
 function StopMarker({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const stop = getNextStop(trip);
+  // In a short window the sheet would cut the label off.
+  const label = useIsShortWindow() ? undefined : t('common.pickup');
 
   if (!stop) {
     return null;
@@ -53,7 +56,7 @@ function StopMarker({ trip }: { trip: Trip }) {
   return trip.status === 'on_trip' ? (
     <DropoffMarker position={stop} />
   ) : (
-    <PickupMarker position={stop} label={t('common.pickup')} />
+    <PickupMarker position={stop} label={label} />
   );
 }
 

@@ -69,6 +69,6 @@ function QueueFilter({ value, onChange }: { value: Queue; onChange: (queue: Queu
 }
 
 const styles = StyleSheet.create({
-  filter: { marginHorizontal: -spacing.screen },
+  filter: { marginTop: spacing.md, marginHorizontal: -spacing.screen },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.screen },
 });

@@ -21,6 +21,7 @@ export function ReportSentScreen({ navigation, route }: ScreenProps<'ReportSent'
 
   const footer = (
     <>
+      <Button label={t('common.done')} onPress={navigation.goBack} />
       {!queuedItem && (
         <Button
           variant="secondary"
@@ -28,7 +29,6 @@ export function ReportSentScreen({ navigation, route }: ScreenProps<'ReportSent'
           onPress={() => navigation.replace('ReportThread', { reportId })}
         />
       )}
-      <Button label={t('common.done')} onPress={navigation.goBack} />
     </>
   );
 

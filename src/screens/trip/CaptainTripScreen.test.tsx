@@ -86,7 +86,7 @@ describe('directions', () => {
 
     await renderCaptainTrip({ status: 'on_trip' });
 
-    expect(await screen.findByText('Head to NUST, H-12')).toBeOnTheScreen();
+    expect(await screen.findByText('Next stop: NUST, H-12')).toBeOnTheScreen();
   });
 
   it('hands the drop-off to the maps app once on trip', async () => {

@@ -96,7 +96,12 @@ export function CaptainTripScreen({ trip }: { trip: ActiveTrip }) {
   );
 
   return (
-    <TripMapScreen trip={trip} header={header} footer={footer} maxHeightRatio={0.57}>
+    <TripMapScreen
+      trip={trip}
+      header={header}
+      footer={footer}
+      maxHeightRatio={trip.status === 'arrived' ? 0.63 : 0.57}
+    >
       <TripHeader
         trip={trip}
         title={t(`trip.stages.${trip.status}`)}

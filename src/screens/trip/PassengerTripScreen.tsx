@@ -1,6 +1,6 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -27,12 +27,12 @@ export function PassengerTripScreen({ trip }: { trip: ActiveTrip }) {
   };
 
   const header = (
-    <>
-      <Row style={styles.controls}>
-        <SosButton tripId={trip.id} />
-      </Row>
-      <SignalBanner trip={trip} />
-    </>
+    <Row style={styles.controls}>
+      <View style={styles.banner}>
+        <SignalBanner trip={trip} />
+      </View>
+      <SosButton tripId={trip.id} />
+    </Row>
   );
 
   return (
@@ -65,7 +65,8 @@ export function PassengerTripScreen({ trip }: { trip: ActiveTrip }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  controls: { alignItems: 'flex-start', pointerEvents: 'box-none' },
+  banner: { flex: 1, pointerEvents: 'box-none' },
   cash: { flexGrow: 1 },
   cancel: { flexShrink: 1, paddingHorizontal: 0 },
 });

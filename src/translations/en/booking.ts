@@ -44,7 +44,7 @@ export const booking = {
     waitingTitle: 'Finding a captain',
     title_one: '{{count}} captain replied',
     title_other: '{{count}} captains replied',
-    summary: 'To {{dropoff}} · your offer {{amount}}',
+    summary: '{{dropoff}} · your offer {{amount}}',
     timeLeft: '{{time}} left',
     waitingCardTitle: 'Waiting for offers',
     waitingCardMessage: 'Captains near you can see your request. Their offers will appear here.',

@@ -104,8 +104,6 @@ export const review = {
     amount: 'Amount',
     amountOutOfRange: 'Enter an amount from Rs 1 to Rs 25,000.',
     confirm: 'Save adjustment',
-    credited: 'Added {{amount}} to her wallet.',
-    debited: 'Deducted {{amount}} from her wallet.',
   },
   suspended: 'Suspended',
   reason: {

@@ -23,11 +23,11 @@ export const trip = {
     },
     arrived: {
       title: '{{name}} has arrived',
-      subtitle: 'She is waiting at {{place}}',
+      subtitle: 'Pickup: {{place}}',
     },
     on_trip: {
       title: 'You are on your way',
-      subtitle: 'Drop-off at {{place}}',
+      subtitle: 'Drop-off: {{place}}',
     },
     verified: 'Verified captain',
     codeTitle: 'Before you get in',
@@ -49,9 +49,9 @@ export const trip = {
   },
   captain: {
     subtitles: {
-      heading: 'Pickup at {{place}}',
-      arrived: 'Wait for her at {{place}}',
-      on_trip: 'Drop-off at {{place}}',
+      heading: 'Pickup: {{place}}',
+      arrived: 'Pickup: {{place}}',
+      on_trip: 'Drop-off: {{place}}',
     },
     collect: 'Collect {{amount}} in cash',
     codeTitle: 'Trip code',
@@ -69,7 +69,7 @@ export const trip = {
     locating: 'Finding you',
     head: 'Head {{direction}}',
     headToward: 'Head {{direction}} toward {{place}}',
-    headTo: 'Head to {{place}}',
+    headTo: 'Next stop: {{place}}',
     directions: {
       north: 'north',
       north_east: 'north-east',
@@ -101,7 +101,7 @@ export const trip = {
   },
   noShow: {
     waiting: 'Time left to wait for her',
-    available: 'Cancelling now does not count against you.',
+    available: 'You can cancel without a penalty.',
     action: 'She did not come',
   },
   sync: {

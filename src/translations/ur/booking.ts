@@ -46,7 +46,7 @@ export const booking: typeof english = {
     waitingTitle: 'کپتان کی تلاش جاری ہے',
     title_one: '{{count}} کپتان نے جواب دیا',
     title_other: '{{count}} کپتانوں نے جواب دیا',
-    summary: 'منزل {{dropoff}} · آپ کی پیشکش {{amount, ltr}}',
+    summary: 'منزل: {{dropoff}} · آپ کی پیشکش {{amount, ltr}}',
     timeLeft: '{{time}} باقی',
     waitingCardTitle: 'پیشکشوں کا انتظار',
     waitingCardMessage: 'قریبی کپتان آپ کی درخواست دیکھ سکتی ہیں۔ ان کی پیشکشیں یہاں آئیں گی۔',

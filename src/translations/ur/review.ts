@@ -45,7 +45,7 @@ export const review: typeof english = {
   case: {
     section: 'معاملے کا حصہ',
     sections: { report: 'رپورٹ', trip: 'سفر', people: 'افراد', audit: 'ریکارڈ' },
-    openInMaps: 'میپس میں کھولیں',
+    openInMaps: 'میپس کھولیں',
     noMapsApp: 'اس فون میں نقشے کی ایپ نہیں ہے۔',
   },
   take: {
@@ -109,8 +109,6 @@ export const review: typeof english = {
     amount: 'رقم',
     amountOutOfRange: '1 سے 25,000 روپے تک رقم لکھیں۔',
     confirm: 'درستی محفوظ کریں',
-    credited: 'ان کے والٹ میں {{amount, ltr}} جمع ہو گئے۔',
-    debited: 'ان کے والٹ سے {{amount, ltr}} کاٹ لیے گئے۔',
   },
   suspended: 'معطل',
   reason: {

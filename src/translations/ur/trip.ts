@@ -22,11 +22,11 @@ export const trip: typeof english = {
   passenger: {
     heading: {
       title: '{{name}} آ رہی ہیں',
-      subtitle: 'ان سے {{place}} پر ملیں',
+      subtitle: 'پک اپ: {{place}}',
     },
     arrived: {
       title: '{{name}} پہنچ گئی ہیں',
-      subtitle: 'وہ {{place}} پر انتظار کر رہی ہیں',
+      subtitle: 'پک اپ: {{place}}',
     },
     on_trip: {
       title: 'آپ کا سفر جاری ہے',
@@ -53,7 +53,7 @@ export const trip: typeof english = {
   captain: {
     subtitles: {
       heading: 'پک اپ: {{place}}',
-      arrived: '{{place}} پر ان کا انتظار کریں',
+      arrived: 'پک اپ: {{place}}',
       on_trip: 'منزل: {{place}}',
     },
     collect: '{{amount, ltr}} نقد لیں',
@@ -61,7 +61,7 @@ export const trip: typeof english = {
     codeHint: 'پوچھنے پر انہیں بتائیں',
     pickupNote: 'پک اپ نوٹ: {{note}}',
     arrive: 'میں پہنچ گئی ہوں',
-    openMaps: 'میپس میں کھولیں',
+    openMaps: 'میپس کھولیں',
     mapsFailed: 'اس فون پر نقشے کی کوئی ایپ نہیں کھل سکی۔',
     locationDenied: 'مسافر آپ کی لوکیشن نہیں دیکھ سکتیں۔',
     allowLocation: 'اجازت دیں',
@@ -72,7 +72,7 @@ export const trip: typeof english = {
     locating: 'لوکیشن کی تلاش',
     head: '{{direction}} کی سمت جائیں',
     headToward: '{{direction}} میں {{place}} کی طرف جائیں',
-    headTo: '{{place}} کی طرف جائیں',
+    headTo: 'یہاں پہنچیں: {{place}}',
     directions: {
       north: 'شمال',
       north_east: 'شمال مشرق',
@@ -104,11 +104,11 @@ export const trip: typeof english = {
   },
   noShow: {
     waiting: 'انتظار کا باقی وقت',
-    available: 'مسافر کا نہ آنا آپ کے خلاف شمار نہیں ہوگا۔',
+    available: 'اب منسوخی شمار نہیں ہوگی۔',
     action: 'مسافر نہیں آئیں',
   },
   sync: {
-    offline: 'آپ آف لائن ہیں۔ سفر کی اطلاعات بعد میں بھیج دی جائیں گی۔',
+    offline: 'آپ آف لائن ہیں۔ اطلاع بعد میں جائے گی۔',
     pending: 'فون میں محفوظ ہے۔ ابھی بھیجا جا رہا ہے۔',
     refused: '”{{stage}}“ کی اطلاع نہیں گئی',
   },
