@@ -21,5 +21,9 @@ export default defineConfig<AppOptions>({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
   },
-  projects: [{ name: 'e2e', testIgnore: 'screenshots/**' }, ...SCREENSHOT_PROJECTS],
+  projects: [
+    { name: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    { name: 'benchmarks', testMatch: 'benchmarks/**' },
+    ...SCREENSHOT_PROJECTS,
+  ],
 });
