@@ -6,7 +6,8 @@ import { fakeApi } from '../test/fakeApi';
 import { fakeSocket } from '../test/fakeSocket';
 import { buildState, buildTrip, buildUser } from '../test/fixtures';
 import { renderApp, restartApp, SESSION_TOKEN } from '../test/renderApp';
-import { emitTripChange, pressButton, renderPassengerTrip } from '../test/tripScenarios';
+import { emitTripChange, renderPassengerTrip } from '../test/tripScenarios';
+import { pressButton } from '../test/userActions';
 import { startSession } from './api/session';
 
 function findSignInScreen() {

@@ -19,7 +19,7 @@ import {
 } from '../test/fixtures';
 import { renderApp } from '../test/renderApp';
 import { buildReviewCase, buildReviewReport, buildSosReport } from '../test/reviewFixtures';
-import { pressButton } from '../test/tripScenarios';
+import { pressButton } from '../test/userActions';
 import { buildPerformance, buildTopup, ENDED_BONUS } from '../test/walletFixtures';
 
 type Element = typeof screen.root;

@@ -1,9 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { SavedPlace } from '../src/api/savedPlaces';
 import type { Schemas } from '../src/api/types';
 import { fakeApi } from './fakeApi';
 import { buildRequest, DROPOFF, PICKUP } from './fixtures';
+import { fillField } from './userActions';
 
 export function buildPlace(overrides: Partial<Schemas['Place']> = {}): Schemas['Place'] {
   return {
@@ -44,10 +43,6 @@ export function stubBookingApi() {
   });
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function searchPlaces(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Search for a place'), text);
+export function searchPlaces(text: string) {
+  return fillField('Search for a place', text);
 }

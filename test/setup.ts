@@ -15,10 +15,14 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
+/** Noon on a Wednesday in Karachi. Every test starts at this time, on a fake clock. */
+const START_TIME = new Date('2027-01-06T12:00:00+05:00');
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
+  jest.useFakeTimers({ now: START_TIME });
   useSettingsStore.setState({ language: 'en' });
   await AsyncStorage.clear();
 });

@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { CaptainPosition, Trip } from '../src/api/types';
 import { isTripEnded } from '../src/utils/tripStatus';
 import { createFakeAdapters, type FakeAdapters } from './fakeAdapters';
@@ -48,8 +46,4 @@ export function changeServerTrip(changes: Partial<Trip>): Trip {
 export async function emitTripChange(changes: Partial<Trip>) {
   const { id, status } = changeServerTrip(changes);
   await fakeSocket.emit('trip.stage', { tripId: id, status });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../test/clock';
 import { createFakeAdapters } from '../../test/fakeAdapters';
 import { fakeApi } from '../../test/fakeApi';
 import { fakeSocket } from '../../test/fakeSocket';
@@ -10,11 +11,7 @@ import { getServerState } from '../store/serverStateStore';
 import { refreshState, storeTrip } from './state';
 import type { ServerState } from './types';
 
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const countStateRequests = () => fakeApi.getRequests('get', '/me/state').length;
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('learns of a lost event within 20 s', async () => {
   await renderPassengerTrip();

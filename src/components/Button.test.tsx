@@ -1,12 +1,13 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../test/userActions';
 import { Button } from './Button';
 
 it('calls onPress without the press event', async () => {
   const onPress = jest.fn();
   render(<Button label="Book" onPress={onPress} />);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Book' }));
+  await pressButton('Book');
 
   expect(onPress).toHaveBeenCalledWith();
 });

@@ -1,5 +1,6 @@
-import { act, render, screen, userEvent, within } from '@testing-library/react-native';
+import { act, render, screen, within } from '@testing-library/react-native';
 
+import { pressButton } from '../../test/userActions';
 import { confirmAction, ConfirmDialogHost } from './ConfirmDialog';
 import { ModalSheet } from './ModalSheet';
 
@@ -16,7 +17,7 @@ it.each([
   render(<ConfirmDialogHost />);
   const onAnswer = askQuestion();
 
-  await userEvent.press(screen.getByRole('button', { name: input }));
+  await pressButton(input);
 
   expect(onAnswer).toHaveBeenCalledWith(expected);
   expect(screen.queryByText('Sign out?')).not.toBeOnTheScreen();
@@ -27,7 +28,7 @@ it('declines a question that another one replaces', async () => {
   const onFirstAnswer = askQuestion();
   askQuestion();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   expect(onFirstAnswer).toHaveBeenCalledWith(false);
 });

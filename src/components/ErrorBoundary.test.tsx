@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../test/renderApp';
-import { pressButton } from '../../test/tripScenarios';
+import { pressButton } from '../../test/userActions';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Text } from './Text';
 

@@ -1,5 +1,6 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../test/userActions';
 import { Button } from './Button';
 import { ModalSheet } from './ModalSheet';
 import { TextField } from './TextField';
@@ -22,7 +23,7 @@ function renderSheet() {
 it('closes from its close button', async () => {
   const { onClose } = renderSheet();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   expect(onClose).toHaveBeenCalled();
 });
@@ -30,7 +31,7 @@ it('closes from its close button', async () => {
 it('shows its footer action', async () => {
   const { onSave } = renderSheet();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(onSave).toHaveBeenCalled();
 });
@@ -38,7 +39,7 @@ it('shows its footer action', async () => {
 it('accepts input in a text field', async () => {
   const { onChangeText } = renderSheet();
 
-  await userEvent.paste(screen.getByLabelText('Note'), 'Gate 2');
+  await fillField('Note', 'Gate 2');
 
   expect(onChangeText).toHaveBeenCalledWith('Gate 2');
 });

@@ -6,10 +6,8 @@ import { useCountdown } from './useCountdown';
 const SERVER_TIME = '2027-01-10T10:00:00Z';
 const DEADLINE = '2027-01-10T10:00:30Z';
 
-afterEach(() => jest.useRealTimers());
-
 it.each([-2, 0, 2])('lasts 30 s when the phone clock is off by %d hours', (offsetHours) => {
-  jest.useFakeTimers({ now: Date.parse(SERVER_TIME) + offsetHours * 3_600_000 });
+  jest.setSystemTime(Date.parse(SERVER_TIME) + offsetHours * 3_600_000);
   syncServerClock(SERVER_TIME, Date.now());
   const { result } = renderHook(() => useCountdown(DEADLINE));
   expect(result.current).toBe(30);

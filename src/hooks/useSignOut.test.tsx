@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fakeApi } from '../../test/fakeApi';
 import { buildCaptainState } from '../../test/fixtures';
 import { renderWithProviders } from '../../test/renderApp';
-import { pressButton } from '../../test/tripScenarios';
+import { pressButton } from '../../test/userActions';
 import { Button } from '../components/Button';
 import { enqueueOutboxItem } from '../realtime/outbox';
 import { useOutboxStore } from '../store/outboxStore';

@@ -28,13 +28,10 @@ async function measureReconnectDelayMs() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(1);
   Object.assign(globalThis, { WebSocket: FakeWebSocket });
   fakeSocket.reset();
 });
-
-afterEach(() => jest.useRealTimers());
 
 it('keeps one connection while heartbeats are answered', async () => {
   await connectClient();

@@ -20,7 +20,6 @@ const getSentBodies = () => fakeApi.getRequests('post', MESSAGES).map(({ body })
 const getItems = () => useOutboxStore.getState().items;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   httpClient.defaults.adapter = handleFakeRequest;
   onlineManager.setOnline(true);
   fakeApi.reset();
@@ -31,7 +30,6 @@ beforeEach(() => {
 afterEach(() => {
   stopOutbox();
   focusManager.setFocused(undefined);
-  jest.useRealTimers();
 });
 
 it('sends the items that were queued offline in order', async () => {

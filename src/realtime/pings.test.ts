@@ -23,8 +23,6 @@ function reportFixesForOneMinute() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
-  jest.mocked(sendSocketPing).mockClear();
   clearUserData();
 });
 

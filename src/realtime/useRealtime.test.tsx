@@ -5,7 +5,8 @@ import { fakeApi } from '../../test/fakeApi';
 import { fakeSocket } from '../../test/fakeSocket';
 import { buildMessage } from '../../test/fixtures';
 import { renderApp } from '../../test/renderApp';
-import { changeServerTrip, pressButton, renderPassengerTrip } from '../../test/tripScenarios';
+import { changeServerTrip, renderPassengerTrip } from '../../test/tripScenarios';
+import { pressButton } from '../../test/userActions';
 
 beforeEach(() => {
   AppState.currentState = 'active';

@@ -1,8 +1,6 @@
 import { createFakeAdapters, DEFAULT_POSITION } from '../../test/fakeAdapters';
 import { FIX_TIMEOUT_MS, locatePhone } from './locate';
 
-beforeEach(() => jest.useFakeTimers());
-
 it('returns the current fix', async () => {
   const { location } = createFakeAdapters();
 

@@ -3,8 +3,7 @@ import { createProfileSchema, vehicleSchema } from './applicationInput';
 const dobSchema = createProfileSchema(21).shape.dob;
 
 // 7 January has begun in Karachi.
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-06T19:00:00Z') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-06T19:00:00Z')));
 
 it.each([
   '04.08.1995',

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DROPOFF, PICKUP } from '../../../test/fixtures';
 import { renderWithProviders } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { Text } from '../Text';
 import { LabelMarker } from './MapMarkers';
 import { MapScreen } from './MapScreen';
@@ -14,15 +15,13 @@ function renderMapScreen() {
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('leaves a dragged map in place until she recenters it', async () => {
   const { map } = await renderMapScreen();
 
   act(() => map.dragTo(DROPOFF));
   expect(map.getCamera()).toBeNull();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Centre the map' }));
+  await pressButton('Centre the map');
   expect(map.getCamera()?.center).toEqual({ lat: PICKUP.lat, lng: PICKUP.lng });
 });
 
@@ -39,7 +38,7 @@ it('reloads a failed map on request', async () => {
   const { map } = await renderMapScreen();
   act(() => map.failToLoad());
 
-  fireEvent.press(screen.getByRole('button', { name: 'Reload map' }));
+  await pressButton('Reload map');
 
   expect(screen.getByText('Marker')).toBeOnTheScreen();
 });

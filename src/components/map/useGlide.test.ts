@@ -12,8 +12,6 @@ function glideHalfway() {
   return hook;
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('moves and turns gradually', () => {
   expect(glideHalfway().result.current).toEqual({ lat: 31, lng: 72, heading: 10 });
 });

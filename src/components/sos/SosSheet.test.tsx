@@ -1,10 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildReport, buildState, buildTimestamp, buildTrip } from '../../../test/fixtures';
 import { renderApp, renderWithProviders, restartApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import type { LocationFix } from '../../services/adapters';
 import { useOutboxStore } from '../../store/outboxStore';
 import { clearSession } from '../../store/sessionStore';
@@ -15,10 +16,6 @@ const POSITION = { lat: 33.6768, lng: 73.0262 };
 beforeEach(() => {
   fakeApi.on('post', '/trips/{id}/sos', buildReport({ source: 'sos', category: 'safety' }));
 });
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 function listAlerts() {
   return fakeApi.getRequests('post', '/trips/{id}/sos').map(({ body }) => body);

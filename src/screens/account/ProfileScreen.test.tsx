@@ -1,11 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { acceptUserUpdates } from '../../../test/applicationFixtures';
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildCaptainState, buildState, buildUser } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/tripScenarios';
+import { fillField, pressButton, pressRadio } from '../../../test/userActions';
 
 beforeEach(() => {
   acceptUserUpdates();
@@ -15,7 +15,7 @@ beforeEach(() => {
 async function saveName(name: string) {
   await renderApp({ tab: 'Profile' });
   await pressButton('Edit name');
-  await userEvent.paste(screen.getByLabelText('Your name'), name);
+  await fillField('Your name', name);
   await pressButton('Save');
 }
 
@@ -47,7 +47,7 @@ describe('role', () => {
   it('switches a captain to the passenger tabs', async () => {
     await renderApp({ state: buildCaptainState(), tab: 'Profile' });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Passenger' }));
+    await pressRadio('Passenger');
 
     expect(await screen.findByRole('tab', { name: 'My Rides' })).toBeOnTheScreen();
   });
@@ -55,7 +55,7 @@ describe('role', () => {
   it('warns an online captain that switching takes her offline', async () => {
     await renderApp({ state: buildCaptainState({ online: true }), tab: 'Profile' });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Passenger' }));
+    await pressRadio('Passenger');
 
     expect(await screen.findByText(/You will go offline/)).toBeOnTheScreen();
     expect(fakeApi.getRequests('patch', '/me')).toEqual([]);
@@ -74,7 +74,7 @@ describe('role', () => {
     fakeApi.fail('patch', '/me', 'TRIP_ALREADY_ACTIVE');
     await renderApp({ state: buildCaptainState(), tab: 'Profile' });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Passenger' }));
+    await pressRadio('Passenger');
 
     expect(await screen.findByText('Finish your current trip first.')).toBeOnTheScreen();
   });

@@ -1,14 +1,16 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { skipTime } from '../../../test/clock';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildState, buildUser } from '../../../test/fixtures';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { fillField, pressButton } from '../../../test/userActions';
 import { clearCodeEntry } from '../../store/signInStore';
 
+const CODE_LABEL = '6-digit code';
 const PHONE = '+923001234567';
 
 beforeEach(() => {
-  jest.useFakeTimers();
   clearCodeEntry();
   const user = buildUser({ name: '', roles: [], activeRole: undefined });
   fakeApi.state = buildState({ user });
@@ -16,30 +18,21 @@ beforeEach(() => {
   fakeApi.on('post', '/auth/sessions', { token: 'token', user });
 });
 
-afterEach(() => jest.useRealTimers());
-
 async function openCodeEntry() {
   const adapters = await renderApp({ state: null });
-  await userEvent.paste(screen.getByLabelText('Mobile number'), PHONE);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await fillField('Mobile number', PHONE);
+  await pressButton('Send code');
   await screen.findByRole('heading', { name: 'Enter your code' });
   return adapters;
 }
 
 function getCodeInput() {
-  return screen.getByLabelText('6-digit code');
-}
-
-function advanceClock(seconds: number) {
-  return act(async () => {
-    jest.setSystemTime(Date.now() + seconds * 1000);
-    await jest.advanceTimersByTimeAsync(1000);
-  });
+  return screen.getByLabelText(CODE_LABEL);
 }
 
 async function enterLockingCode() {
   fakeApi.fail('post', '/auth/sessions', 'CODE_LOCKED', { retryAfterS: 600 });
-  await userEvent.paste(getCodeInput(), '000000');
+  await fillField(CODE_LABEL, '000000');
   await screen.findByText('Code entry is locked for 10 minutes.');
 }
 
@@ -48,7 +41,7 @@ it.each(['123456', '۱۲۳ ۴۵۶', 'Valid for 10 minutes. Your Saheli code is 1
   async (input) => {
     await openCodeEntry();
 
-    fireEvent.changeText(getCodeInput(), input);
+    await fillField(CODE_LABEL, input);
 
     expect(await screen.findByRole('heading', { name: 'Welcome to Saheli' })).toBeOnTheScreen();
     expect(fakeApi.getRequests('post', '/auth/sessions')[0].body).toEqual({
@@ -61,8 +54,8 @@ it.each(['123456', '۱۲۳ ۴۵۶', 'Valid for 10 minutes. Your Saheli code is 1
 it('does not spend an attempt on an incomplete code', async () => {
   await openCodeEntry();
 
-  await userEvent.paste(getCodeInput(), '123');
-  await userEvent.press(screen.getByRole('button', { name: 'Confirm' }));
+  await fillField(CODE_LABEL, '123');
+  await pressButton('Confirm');
 
   expect(screen.getByText('Enter all 6 digits.')).toBeOnTheScreen();
   expect(fakeApi.getRequests('post', '/auth/sessions')).toEqual([]);
@@ -72,7 +65,7 @@ it('clears a wrong code and counts the remaining attempts', async () => {
   fakeApi.fail('post', '/auth/sessions', 'CODE_INCORRECT', { remainingAttempts: 2 });
   await openCodeEntry();
 
-  await userEvent.paste(getCodeInput(), '000000');
+  await fillField(CODE_LABEL, '000000');
 
   expect(await screen.findByText(/That code is not right.*2/)).toBeOnTheScreen();
   expect(getCodeInput()).toHaveDisplayValue('');
@@ -82,7 +75,7 @@ it('keeps the code after a network failure', async () => {
   fakeApi.fail('post', '/auth/sessions', 'NETWORK');
   await openCodeEntry();
 
-  await userEvent.paste(getCodeInput(), '123456');
+  await fillField(CODE_LABEL, '123456');
 
   await screen.findByRole('alert');
   expect(getCodeInput()).toHaveDisplayValue('123456');
@@ -91,10 +84,10 @@ it('keeps the code after a network failure', async () => {
 it('ignores a seventh digit', async () => {
   fakeApi.fail('post', '/auth/sessions', 'NETWORK');
   await openCodeEntry();
-  await userEvent.paste(getCodeInput(), '123456');
+  await fillField(CODE_LABEL, '123456');
   await screen.findByRole('alert');
 
-  await act(async () => fireEvent.changeText(getCodeInput(), '1234567'));
+  await fillField(CODE_LABEL, '1234567');
 
   expect(fakeApi.getRequests('post', '/auth/sessions')).toHaveLength(1);
 });
@@ -104,7 +97,7 @@ it('unlocks entry when the lock ends', async () => {
   await enterLockingCode();
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 
-  await advanceClock(600);
+  await skipTime(600_000);
 
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
 });
@@ -120,7 +113,7 @@ it('keeps the lock after a restart', async () => {
 
 it('starts at sign-in after a restart once the code has expired', async () => {
   const adapters = await openCodeEntry();
-  await advanceClock(600);
+  await skipTime(600_000);
 
   await restartApp(adapters);
 
@@ -130,7 +123,7 @@ it('starts at sign-in after a restart once the code has expired', async () => {
 it('forgets the entry when she changes the number', async () => {
   const adapters = await openCodeEntry();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Change number' }));
+  await pressButton('Change number');
   await restartApp(adapters);
 
   expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
@@ -140,8 +133,8 @@ it('offers a new code through either channel after 60 seconds', async () => {
   await openCodeEntry();
   expect(screen.queryByRole('button', { name: /Send again/ })).not.toBeOnTheScreen();
 
-  await advanceClock(60);
-  await userEvent.press(screen.getByRole('button', { name: 'Send again by WhatsApp' }));
+  await skipTime(60_000);
+  await pressButton('Send again by WhatsApp');
 
   expect(await screen.findByText(/by WhatsApp to 0300 1234567/)).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { buildState, buildUser } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { fillField, pressButton, pressCheckbox, pressRadio } from '../../../test/userActions';
 
 function renderRoleChoice() {
   return renderApp({
@@ -11,10 +12,10 @@ function renderRoleChoice() {
 }
 
 async function submitAs(role: RegExp, name: string) {
-  await userEvent.press(screen.getByRole('radio', { name: role }));
-  await userEvent.paste(screen.getByLabelText('Your name'), name);
-  await userEvent.press(screen.getByRole('checkbox', { name: 'I confirm that I am a woman' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressRadio(role);
+  await fillField('Your name', name);
+  await pressCheckbox('I confirm that I am a woman');
+  await pressButton('Continue');
 }
 
 it.each([
@@ -40,7 +41,7 @@ it.each([
 it('requires a name and the declaration', async () => {
   await renderRoleChoice();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 
   expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
   expect(screen.getByText(/Saheli is only for women/)).toBeOnTheScreen();

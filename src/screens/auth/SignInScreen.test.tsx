@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildConfig } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { fillField, pressButton, pressRadio } from '../../../test/userActions';
 import { clearCodeEntry } from '../../store/signInStore';
 
 beforeEach(() => {
@@ -17,8 +18,8 @@ beforeEach(() => {
 });
 
 async function submitPhone(phone: string) {
-  await userEvent.paste(screen.getByLabelText('Mobile number'), phone);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await fillField('Mobile number', phone);
+  await pressButton('Send code');
 }
 
 it('sends a code to a full number that is pasted beside the prefix', async () => {
@@ -32,7 +33,7 @@ it('sends a code to a full number that is pasted beside the prefix', async () =>
 it('sends the code through the chosen channel', async () => {
   await renderApp({ state: null });
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'WhatsApp' }));
+  await pressRadio('WhatsApp');
   await submitPhone('03001234567');
 
   expect(await screen.findByText(/by WhatsApp to/)).toBeOnTheScreen();
@@ -84,7 +85,7 @@ it('stores the language before the layout direction reloads the app', async () =
     onReload(direction, await AsyncStorage.getItem('settings'));
   });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Switch to Urdu' }));
+  await pressButton('Switch to Urdu');
 
   await waitFor(() =>
     expect(onReload).toHaveBeenCalledWith('rtl', expect.stringContaining('"language":"ur"')),

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { buildCaptainState, buildTrip } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { openTab } from '../../navigation/navigationRef';
 
 const COMPLETED_TRIP = buildTrip({
@@ -52,10 +53,10 @@ it('loads the next page at the end of the list', async () => {
 it('loads the list on a retry after an error', async () => {
   fakeApi.fail('get', '/trips', 'INTERNAL');
   await renderApp({ tab: 'MyRides' });
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  await screen.findByRole('button', { name: 'Try again' });
 
   fakeApi.on('get', '/trips', { items: [] });
-  await userEvent.press(retryButton);
+  await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Book a ride' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import {
@@ -11,6 +11,7 @@ import {
   PICKUP,
 } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import type { Trip } from '../../api/types';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useBookingDraftStore } from '../../store/bookingDraftStore';
@@ -70,7 +71,7 @@ it.each([
 it('opens the report form for the trip', async () => {
   await renderTrip();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Report a problem' }));
+  await pressButton('Report a problem');
 
   expect(await screen.findByRole('button', { name: /F-8 Markaz to NUST, H-12/ })).toBeOnTheScreen();
 });
@@ -78,7 +79,7 @@ it('opens the report form for the trip', async () => {
 it('books the same route again', async () => {
   await renderTrip();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Book again' }));
+  await pressButton('Book again');
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('FarePreview');
   expect(useBookingDraftStore.getState()).toMatchObject({ pickup: PICKUP, dropoff: DROPOFF });
@@ -87,7 +88,7 @@ it('books the same route again', async () => {
 it('puts the trip reference in the WhatsApp draft', async () => {
   const { links } = await renderTrip({ id: '3f2a9c1b-0000-4000-8000-000000000000' });
 
-  await userEvent.press(screen.getByRole('button', { name: /Ask about this trip/ }));
+  await pressButton(/Ask about this trip/);
 
   expect(links.openBrowser).toHaveBeenCalledWith(expect.stringContaining('T-3F2A9C1B'));
 });

@@ -1,11 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { acceptUserUpdates, buildApplication } from '../../../test/applicationFixtures';
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildCaptainState, buildUser } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/tripScenarios';
+import { fillField, pressButton } from '../../../test/userActions';
 import type { Schemas } from '../../api/types';
 
 async function openApplication(overrides: Partial<Schemas['Application']>) {
@@ -44,7 +44,7 @@ it('warns an approved captain that a new vehicle needs a new review', async () =
   await openApplication({ status: 'approved' });
 
   await pressButton('Change vehicle');
-  await userEvent.paste(screen.getByLabelText('Number plate'), 'xyz100');
+  await fillField('Number plate', 'xyz100');
   await pressButton('Continue');
 
   expect(await screen.findByText(/Changes need a new review/)).toBeOnTheScreen();
@@ -57,7 +57,7 @@ it.each([
 ])('shows $expected unsent-changes notice after the colour $input', async ({ input, expected }) => {
   await openApplication({ status: 'approved' });
   await pressButton('Change vehicle');
-  await userEvent.paste(screen.getByLabelText('Colour'), input);
+  await fillField('Colour', input);
 
   await pressButton('Back');
 

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildApplication, buildUpload } from '../../../test/applicationFixtures';
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { renderApp, restartApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/tripScenarios';
+import { fillField, pressButton } from '../../../test/userActions';
 import type { ApplicationStep } from '../../components/application/useApplicationSteps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { startDraft } from '../../store/applicationDraftStore';
@@ -32,7 +32,7 @@ beforeEach(() => {
 
 async function fillFields(valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
-    await userEvent.paste(await screen.findByLabelText(label), value);
+    await fillField(label, value);
   }
 }
 

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildSavedPlace, pressButton, stubBookingApi } from '../../../test/booking';
+import { buildSavedPlace, stubBookingApi } from '../../../test/booking';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildRequest, DROPOFF, PICKUP } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { fillField, pressButton, pressRadio } from '../../../test/userActions';
 
 async function openFarePreview() {
   fakeApi.on('get', '/me/places', { items: [buildSavedPlace()] });
@@ -15,7 +16,7 @@ async function openFarePreview() {
 
 async function typeFare(text: string) {
   await pressButton(/Type another amount/);
-  fireEvent.changeText(await screen.findByLabelText('Amount in rupees'), text);
+  await fillField('Amount in rupees', text);
   await pressButton('Done');
 }
 
@@ -23,16 +24,13 @@ function getBookings() {
   return fakeApi.getRequests('post', '/requests').map(({ body }) => body);
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  stubBookingApi();
-});
+beforeEach(stubBookingApi);
 
 it('books the route with her offer and pickup note', async () => {
   await openFarePreview();
   await pressButton('Raise your offer');
   await pressButton('Add pickup note');
-  fireEvent.changeText(await screen.findByLabelText('Pickup note'), ' Gate 2 ');
+  await fillField('Pickup note', ' Gate 2 ');
   await pressButton('Done');
   await screen.findByRole('button', { name: 'Pickup note: Gate 2' });
 
@@ -55,7 +53,7 @@ it('returns to the estimate when she changes the vehicle type', async () => {
   await openFarePreview();
   await pressButton('Raise your offer');
 
-  fireEvent.press(screen.getByRole('radio', { name: /^Rickshaw, Rs 280/ }));
+  await pressRadio(/^Rickshaw, Rs 280/);
 
   expect(screen.getByRole('button', { name: 'Book for Rs 280' })).toBeOnTheScreen();
 });

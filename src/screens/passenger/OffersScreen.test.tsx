@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { pressButton, stubBookingApi } from '../../../test/booking';
+import { stubBookingApi } from '../../../test/booking';
+import { skipTime } from '../../../test/clock';
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
@@ -13,6 +14,7 @@ import {
   buildTrip,
 } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import type { Offer, RideRequest } from '../../api/types';
 
 const ACCEPT_LABEL = 'Accept Rs 500 from Sana Malik';
@@ -27,16 +29,7 @@ async function closeRequest(request: RideRequest) {
   await fakeSocket.emit('request.closed', { requestId: request.id, status: request.status });
 }
 
-/** Runs timers for the last second only, which spares the test most animation frames. */
-async function advanceClock(seconds: number) {
-  jest.setSystemTime(Date.now() + (seconds - 1) * 1000);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  stubBookingApi();
-});
+beforeEach(stubBookingApi);
 
 it('shows the captain, vehicle, ETA and price difference of an arriving offer', async () => {
   await renderOffers();
@@ -83,10 +76,10 @@ it.each([
   fakeApi.updateState({ offers: [offer] });
   await fakeSocket.emit('offer.sent', offer);
 
-  await advanceClock(29);
+  await skipTime(29_000);
   expect(screen.getByRole('button', { name: ACCEPT_LABEL })).toBeOnTheScreen();
 
-  await advanceClock(2);
+  await skipTime(2000);
   expect(screen.queryByText('Sana Malik')).not.toBeOnTheScreen();
 });
 

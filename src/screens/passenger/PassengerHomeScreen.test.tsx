@@ -1,24 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  buildPlace,
-  buildSavedPlace,
-  pressButton,
-  searchPlaces,
-  stubBookingApi,
-} from '../../../test/booking';
+import { buildPlace, buildSavedPlace, searchPlaces, stubBookingApi } from '../../../test/booking';
+import { advanceTime } from '../../../test/clock';
 import { createFakeAdapters, DEFAULT_POSITION } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { FIX_TIMEOUT_MS } from '../../services/locate';
 import { useBookingDraftStore } from '../../store/bookingDraftStore';
 
 const F9_PARK = { lat: 33.7019, lng: 73.0226 };
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  stubBookingApi();
-});
+beforeEach(stubBookingApi);
 
 it('names the pickup after the GPS position', async () => {
   await renderApp();
@@ -72,7 +65,7 @@ it('offers pickup by search when the GPS call never returns', async () => {
   await renderApp({ adapters });
   expect(screen.getByText('Finding your location')).toBeOnTheScreen();
 
-  await act(() => jest.advanceTimersByTimeAsync(FIX_TIMEOUT_MS));
+  await advanceTime(FIX_TIMEOUT_MS);
   expect(screen.getByText(/We could not find your location/)).toBeOnTheScreen();
   await pressButton('Search for your pickup');
   await searchPlaces('nust');

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPlace, pressButton, searchPlaces, stubBookingApi } from '../../../test/booking';
+import { buildPlace, searchPlaces, stubBookingApi } from '../../../test/booking';
 import { DEFAULT_POSITION } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { DROPOFF } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { useBookingDraftStore } from '../../store/bookingDraftStore';
 import { useSettingsStore } from '../../store/settingsStore';
 
@@ -24,10 +25,7 @@ async function openApproximatePlace() {
   return adapters;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  stubBookingApi();
-});
+beforeEach(stubBookingApi);
 
 it('shows a result with its area and its distance from the pickup', async () => {
   await openSearch();

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildSavedPlace, pressButton, searchPlaces, stubBookingApi } from '../../../test/booking';
+import { buildSavedPlace, searchPlaces, stubBookingApi } from '../../../test/booking';
 import { fakeApi } from '../../../test/fakeApi';
 import { DROPOFF } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { fillField, pressButton } from '../../../test/userActions';
 import type { SavedPlace } from '../../api/savedPlaces';
 
 function stubSavedPlaces(initialPlaces: SavedPlace[]) {
@@ -26,7 +27,6 @@ async function openNewPlaceForm() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   stubBookingApi();
   stubSavedPlaces([]);
 });
@@ -57,7 +57,7 @@ it('requires a name for a new place', async () => {
 it('keeps what she typed when the server refuses the place', async () => {
   fakeApi.fail('post', '/me/places', 'SAVED_PLACE_LIMIT_REACHED');
   await openNewPlaceForm();
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Library');
+  await fillField('Name', 'Library');
 
   await pressButton('Save');
 
@@ -69,7 +69,7 @@ it('lists a place under its new name', async () => {
   stubSavedPlaces([buildSavedPlace()]);
   await renderApp({ route: ['SavedPlaces'] });
   await pressButton(/Campus/);
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Library');
+  await fillField('Name', 'Library');
 
   await pressButton('Save');
 

@@ -1,17 +1,14 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { buildReviewerState } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/tripScenarios';
+import { fillField, pressButton, pressRadio } from '../../../test/userActions';
 import { ENDED_BONUS } from '../../../test/walletFixtures';
 import type { Bonus } from '../../api/bonuses';
 
 const BONUSES = '/review/bonuses';
 const BONUS = '/review/bonuses/{id}';
-
-const typeInto = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function renderBonuses(items: Bonus[]) {
   fakeApi.on('get', BONUSES, () => ({ items }));
@@ -27,14 +24,14 @@ async function fillNewBonus() {
   await renderBonuses([]);
   await screen.findByText('No bonuses yet');
   await pressButton('New bonus');
-  typeInto('Name that captains see', ' Weekly bonus ');
-  typeInto('Trips to complete', '۲۰');
-  typeInto('Reward', 'Rs 1,500');
+  await fillField('Name that captains see', ' Weekly bonus ');
+  await fillField('Trips to complete', '۲۰');
+  await fillField('Reward', 'Rs 1,500');
 }
 
 async function editEndedBonus() {
   await renderBonuses([ENDED_BONUS]);
-  await userEvent.press(await screen.findByRole('button', { name: /Eid bonus/ }));
+  await pressButton(/Eid bonus/);
 }
 
 it('lists a bonus with its period and payouts', async () => {
@@ -47,7 +44,7 @@ it('lists a bonus with its period and payouts', async () => {
 
 it('creates a bonus and shows it in the list', async () => {
   await fillNewBonus();
-  await userEvent.press(screen.getByRole('radio', { name: 'Next month' }));
+  await pressRadio('Next month');
 
   await pressButton('Save bonus');
 
@@ -64,7 +61,7 @@ it.each([
   { field: 'Reward', input: '25001', expected: 'Enter a reward from Rs 1 to Rs 25,000.' },
 ])('refuses "$input" in $field', async ({ field, input, expected }) => {
   await fillNewBonus();
-  typeInto(field, input);
+  await fillField(field, input);
 
   await pressButton('Save bonus');
 
@@ -77,7 +74,7 @@ it('applies a change made after a lost response to the same bonus', async () => 
   fakeApi.fail('post', BONUSES, 'NETWORK');
   await pressButton('Save bonus');
   fakeApi.on('post', BONUSES, ENDED_BONUS);
-  typeInto('Reward', '900');
+  await fillField('Reward', '900');
 
   await pressButton('Save bonus');
 
@@ -90,7 +87,7 @@ it('applies a change made after a lost response to the same bonus', async () => 
 
 it('edits a target and keeps the rest of the rule', async () => {
   await editEndedBonus();
-  typeInto('Trips to complete', '25');
+  await fillField('Trips to complete', '25');
 
   await pressButton('Save bonus');
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
@@ -10,6 +10,7 @@ import {
   buildSosReport,
   OTHER_REVIEWER,
 } from '../../../test/reviewFixtures';
+import { fillField, pressButton, pressRadio } from '../../../test/userActions';
 import type { Schemas } from '../../api/types';
 
 let reports: Schemas['ReviewReport'][];
@@ -35,10 +36,6 @@ async function renderQueue() {
   return adapters;
 }
 
-function press(role: 'button' | 'radio', name: string | RegExp) {
-  return userEvent.press(screen.getByRole(role, { name }));
-}
-
 function getLastQuery() {
   return fakeApi.getRequests('get', '/review/reports').at(-1)?.query;
 }
@@ -61,7 +58,7 @@ it('calls the author of an SOS from its card', async () => {
   fakeApi.on('post', '/review/reports/{id}/calls', { phone: '+923001234567' });
   const { links } = await renderQueue();
 
-  await press('button', 'Call her: Ayesha Khan');
+  await pressButton('Call her: Ayesha Khan');
 
   await waitFor(() => expect(links.dialPhone).toHaveBeenCalledWith('+923001234567'));
 });
@@ -72,7 +69,7 @@ it('opens an SOS after taking it from its card', async () => {
   fakeApi.on('post', '/review/reports/{id}/take', () => void reports.shift());
   await renderQueue();
 
-  await press('button', 'Take report');
+  await pressButton('Take report');
 
   expect(await screen.findByText('Report R-1051')).toBeOnTheScreen();
 });
@@ -82,7 +79,7 @@ it('says that another reviewer took an SOS first', async () => {
   fakeApi.fail('post', '/review/reports/{id}/take', 'REPORT_ALREADY_TAKEN');
   await renderQueue();
 
-  await press('button', 'Take report');
+  await pressButton('Take report');
 
   expect(await screen.findByText('Another reviewer has taken this report.')).toBeOnTheScreen();
 });
@@ -93,7 +90,7 @@ it('names the reviewer who has a report', async () => {
   );
   await renderQueue();
 
-  await press('radio', /In review/);
+  await pressRadio(/In review/);
 
   expect(await screen.findByText('Hina Raza has this report')).toBeOnTheScreen();
 });
@@ -101,10 +98,10 @@ it('names the reviewer who has a report', async () => {
 it('points to a waiting SOS from a list that hides it', async () => {
   reports.unshift(buildSosReport());
   await renderQueue();
-  await press('radio', 'Closed');
+  await pressRadio('Closed');
   await screen.findByText('No closed reports');
 
-  await press('button', 'Show');
+  await pressButton('Show');
 
   expect(await screen.findByText('SOS from Ayesha')).toBeOnTheScreen();
 });
@@ -112,8 +109,8 @@ it('points to a waiting SOS from a list that hides it', async () => {
 it('filters by category', async () => {
   await renderQueue();
 
-  await press('button', 'Filter by category');
-  await press('radio', 'Fare problem');
+  await pressButton('Filter by category');
+  await pressRadio('Fare problem');
 
   await waitFor(() => expect(getLastQuery()).toEqual({ status: 'open', category: 'fare' }));
 });
@@ -121,7 +118,7 @@ it('filters by category', async () => {
 it('searches every status, and says what can be searched when nothing matches', async () => {
   await renderQueue();
 
-  await userEvent.paste(screen.getByLabelText('Search reports'), ' abc 482 ');
+  await fillField('Search reports', ' abc 482 ');
 
   expect(await screen.findByText(/a mobile number or a number plate/)).toBeOnTheScreen();
   expect(getLastQuery()).toEqual({ query: 'abc 482' });

@@ -5,7 +5,7 @@ import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildCaptainSummary, buildReviewerState } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/tripScenarios';
+import { fillField, pressButton, pressRadio } from '../../../test/userActions';
 import type { Schemas } from '../../api/types';
 
 const SUBMITTED_AT = '2027-01-06T05:00:00.123Z';
@@ -43,7 +43,7 @@ async function openApplication(overrides: Partial<Schemas['Application']> = {}) 
 }
 
 async function submitReason(reason: string, confirmLabel: string) {
-  await userEvent.paste(screen.getByLabelText('Reason'), reason);
+  await fillField('Reason', reason);
   await userEvent.press(screen.getByLabelText(confirmLabel));
 }
 
@@ -64,7 +64,7 @@ it('lists a flagged captain with her 14-day rating', async () => {
   });
   await openQueue();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Flagged · 1' }));
+  await pressRadio('Flagged · 1');
 
   expect(await screen.findByText('3.25 in 14 days')).toBeOnTheScreen();
 });

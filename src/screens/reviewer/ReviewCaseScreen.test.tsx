@@ -17,6 +17,7 @@ import {
   OTHER_REVIEWER,
   REVIEWER,
 } from '../../../test/reviewFixtures';
+import { fillField, pressButton, pressCheckbox, pressRadio } from '../../../test/userActions';
 import type { Schemas } from '../../api/types';
 
 let reviewCase: Schemas['ReviewCase'];
@@ -42,21 +43,13 @@ async function renderCase(section = 'Report') {
     state: buildReviewerState(),
     route: ['ReviewCase', { reportId: 'report-1' }],
   });
-  await userEvent.press(await screen.findByRole('radio', { name: section }));
+  await pressRadio(section);
   return adapters;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Presses a dialog's button, which is rendered after the buttons that have the same text. */
 async function pressLastButton(name: string) {
   await userEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
-}
-
-async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 describe('report', () => {
@@ -69,7 +62,7 @@ describe('report', () => {
 
     await pressButton('Take report');
     await fillField('Reply to her', 'Sana has your wallet.');
-    await userEvent.press(screen.getByRole('checkbox', { name: /Close the report/ }));
+    await pressCheckbox(/Close the report/);
     await pressButton('Send');
 
     expect(await screen.findByText(/This report is closed/)).toBeOnTheScreen();
@@ -198,7 +191,7 @@ describe('people', () => {
     fakeApi.fail('post', path, 'NETWORK');
     await renderCase('People');
     await pressButton('Adjust wallet');
-    await userEvent.press(screen.getByRole('radio', { name: 'Deduct' }));
+    await pressRadio('Deduct');
     await fillField('Amount', 'Rs 1,000');
     await fillField('Reason', 'Credited twice');
     await pressButton('Save adjustment');

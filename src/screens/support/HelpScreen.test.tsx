@@ -1,12 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { buildCaptainState, buildConfig, buildReport, buildState } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
+import { pressButton } from '../../../test/userActions';
 
 it.each([
   { input: 'Call 15', expected: '15' },
@@ -44,9 +41,7 @@ it('answers a captain with the figures of the server', async () => {
   fakeApi.on('get', '/config', buildConfig({ commissionPercent: 12 }));
   await renderApp({ state: buildCaptainState(), tab: 'Help' });
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'How much commission do I pay?' }),
-  );
+  await pressButton('How much commission do I pay?');
 
   expect(screen.getByText(/12% of the fare/)).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { buildReport, buildTrip } from '../../../test/fixtures';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { fillField, pressButton, pressRadio } from '../../../test/userActions';
 import { navigationRef } from '../../navigation/navigationRef';
 import { saveReportDraft } from '../../store/reportDraftStore';
 
@@ -20,12 +21,12 @@ function renderForm() {
 }
 
 async function fillForm(description = DESCRIPTION) {
-  await userEvent.press(screen.getByRole('radio', { name: 'Lost item' }));
-  await userEvent.paste(screen.getByLabelText('What happened?'), description);
+  await pressRadio('Lost item');
+  await fillField('What happened?', description);
 }
 
 function submitForm() {
-  return userEvent.press(screen.getByRole('button', { name: 'Send report' }));
+  return pressButton('Send report');
 }
 
 function reopenForm() {
@@ -35,8 +36,8 @@ function reopenForm() {
 it('sends the report with the chosen trip and shows its reference', async () => {
   await renderForm();
   await fillForm();
-  await userEvent.press(screen.getByRole('button', { name: /Not about a trip/ }));
-  await userEvent.press(await screen.findByRole('radio', { name: /Sana Malik/ }));
+  await pressButton(/Not about a trip/);
+  await pressRadio(/Sana Malik/);
 
   await submitForm();
 
@@ -49,8 +50,8 @@ it('sends the report with the chosen trip and shows its reference', async () => 
 it('lets her remove the trip that the form was opened for', async () => {
   await renderApp({ route: ['ReportForm', { tripId: 'trip-1' }] });
   await fillForm();
-  await userEvent.press(await screen.findByRole('button', { name: /F-8 Markaz to NUST/ }));
-  await userEvent.press(screen.getByRole('radio', { name: 'Not about a trip' }));
+  await pressButton(/F-8 Markaz to NUST/);
+  await pressRadio('Not about a trip');
 
   await submitForm();
 
@@ -80,7 +81,7 @@ it('refuses a description over 2,000 code points and keeps it', async () => {
 it('offers the police number for a safety problem', async () => {
   await renderForm();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Safety' }));
+  await pressRadio('Safety');
 
   expect(screen.getByRole('button', { name: 'Call 15' })).toBeOnTheScreen();
 });
@@ -125,7 +126,7 @@ it('returns a refused report to the form with its text', async () => {
   await fillForm();
   await submitForm();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Edit and send again' }));
+  await pressButton('Edit and send again');
 
   expect(screen.getByLabelText('What happened?')).toHaveDisplayValue(DESCRIPTION);
 });

@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildReport, buildTimestamp } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { fillField, pressButton } from '../../../test/userActions';
 import type { Schemas } from '../../api/types';
 
 const SUPPORT_REPLY = {
@@ -38,10 +39,6 @@ function getComposer() {
   return screen.getByLabelText('Write a reply');
 }
 
-function pressSend() {
-  return userEvent.press(screen.getByRole('button', { name: 'Send' }));
-}
-
 function receiveSupportReply() {
   thread.replies.push(SUPPORT_REPLY);
   thread.report.hasUnreadReply = true;
@@ -70,8 +67,8 @@ it('reopens a closed report with her reply', async () => {
   await renderThread();
   expect(screen.getByText(/reply within 7 days to reopen it/)).toBeOnTheScreen();
 
-  await userEvent.paste(getComposer(), 'It has not arrived');
-  await pressSend();
+  await fillField('Write a reply', 'It has not arrived');
+  await pressButton('Send');
 
   expect(await screen.findByText('It has not arrived')).toBeOnTheScreen();
   expect(screen.queryByText(/reply within 7 days/)).not.toBeOnTheScreen();
@@ -81,11 +78,11 @@ it('reopens a closed report with her reply', async () => {
 it('retries a reply whose response was lost with the same id', async () => {
   fakeApi.fail('post', '/reports/{id}/replies', 'NETWORK');
   await renderThread();
-  await userEvent.paste(getComposer(), 'Thank you');
-  await pressSend();
+  await fillField('Write a reply', 'Thank you');
+  await pressButton('Send');
   await screen.findByRole('alert');
 
-  await pressSend();
+  await pressButton('Send');
 
   await waitFor(() => expect(fakeApi.getRequests('post', '/reports/{id}/replies')).toHaveLength(2));
   const [first, second] = fakeApi.getRequests('post', '/reports/{id}/replies');
@@ -94,11 +91,11 @@ it('retries a reply whose response was lost with the same id', async () => {
 
 it('moves her unsent reply to a new report once 7 days have passed', async () => {
   await renderThread();
-  await userEvent.paste(getComposer(), 'It has not arrived');
+  await fillField('Write a reply', 'It has not arrived');
   thread.canReply = false;
   await fakeSocket.emit('report.updated', { reportId: 'report-1' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'New report' }));
+  await pressButton('New report');
 
   expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('It has not arrived');
 });
@@ -106,7 +103,7 @@ it('moves her unsent reply to a new report once 7 days have passed', async () =>
 it('puts the reference in the WhatsApp draft', async () => {
   const { links } = await renderThread();
 
-  await userEvent.press(screen.getByRole('button', { name: /on WhatsApp/ }));
+  await pressButton(/on WhatsApp/);
 
   expect(links.openBrowser).toHaveBeenCalledWith(expect.stringContaining('R-1048'));
 });

@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildState, buildUser } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 
 function renderSuspended() {
   return renderApp({
@@ -21,7 +22,7 @@ it('shows the reason in place of the tabs', async () => {
 it('starts a report about her account', async () => {
   await renderSuspended();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Write to support' }));
+  await pressButton('Write to support');
 
   expect(screen.getByRole('radio', { name: 'My account' })).toBeChecked();
 });

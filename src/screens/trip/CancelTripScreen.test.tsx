@@ -1,14 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildApiError, fakeApi } from '../../../test/fakeApi';
 import { buildRequest, buildTimestamp, buildUser } from '../../../test/fixtures';
 import {
   changeServerTrip,
   emitTripChange,
-  pressButton,
   renderCaptainTrip,
   renderPassengerTrip,
 } from '../../../test/tripScenarios';
+import { pressButton, pressRadio } from '../../../test/userActions';
 import type { Schemas } from '../../api/types';
 
 function cancelOnServer({ body }: { body: Schemas['CancelInput'] }) {
@@ -21,7 +21,7 @@ function cancelOnServer({ body }: { body: Schemas['CancelInput'] }) {
 
 async function cancelRide(reason: string) {
   await pressButton('Cancel ride');
-  await userEvent.press(await screen.findByRole('radio', { name: reason }));
+  await pressRadio(reason);
   await pressButton('Yes, cancel ride');
 }
 

@@ -1,15 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { advanceTime } from '../../../test/clock';
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildCaptainState, buildTimestamp, DROPOFF } from '../../../test/fixtures';
 import { restartApp } from '../../../test/renderApp';
-import {
-  changeServerTrip,
-  emitTripChange,
-  pressButton,
-  renderCaptainTrip,
-} from '../../../test/tripScenarios';
+import { changeServerTrip, emitTripChange, renderCaptainTrip } from '../../../test/tripScenarios';
+import { pressButton } from '../../../test/userActions';
 
 const getSentStages = () =>
   fakeApi.getRequests('post', '/trips/{id}/stage').map(({ body }) => body);
@@ -35,9 +32,6 @@ function completeAllStages() {
     'I have the cash',
   );
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('shows the trip code and the pickup note', async () => {
   await renderCaptainTrip({ pickupNote: 'Gate 2' });
@@ -170,7 +164,7 @@ describe('no-show', () => {
 
   it('is available after 5 minutes, with its reason selected', async () => {
     await renderCaptainTrip({ status: 'arrived', arrivedAt: buildTimestamp(-298) });
-    await act(() => jest.advanceTimersByTimeAsync(3000));
+    await advanceTime(3000);
 
     await pressButton('She did not come');
 

@@ -1,15 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildApiError, fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildMessage, buildTimestamp } from '../../../test/fixtures';
-import {
-  changeServerTrip,
-  emitTripChange,
-  pressButton,
-  renderPassengerTrip,
-} from '../../../test/tripScenarios';
+import { changeServerTrip, emitTripChange, renderPassengerTrip } from '../../../test/tripScenarios';
+import { fillField, pressButton } from '../../../test/userActions';
 import type { Message, Schemas } from '../../api/types';
 
 const MESSAGES = '/trips/{id}/messages';
@@ -43,7 +39,7 @@ async function openChat() {
 }
 
 async function sendMessage(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await fillField('Message', text);
   await pressButton('Send');
 }
 
@@ -136,7 +132,7 @@ it('marks a message that arrived in the background as read only in the foregroun
 
 it('keeps unsent text when she leaves the chat', async () => {
   await openChat();
-  fireEvent.changeText(screen.getByLabelText('Message'), 'Blue dupatta');
+  await fillField('Message', 'Blue dupatta');
 
   await pressButton('Back');
   await pressButton('Chat');

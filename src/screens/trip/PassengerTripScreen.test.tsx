@@ -1,21 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { advanceTime } from '../../../test/clock';
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildTimestamp, PICKUP } from '../../../test/fixtures';
-import {
-  buildPosition,
-  emitTripChange,
-  pressButton,
-  renderPassengerTrip,
-} from '../../../test/tripScenarios';
+import { buildPosition, emitTripChange, renderPassengerTrip } from '../../../test/tripScenarios';
+import { pressButton } from '../../../test/userActions';
 import * as textModule from '../../components/Text';
-
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('shows the captain, her plate, the trip code and the ETA', async () => {
   await renderPassengerTrip({ captainPosition: buildPosition() });

@@ -1,24 +1,16 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { buildState, buildTimestamp, buildTrip } from '../../../test/fixtures';
 import { renderApp, restartApp } from '../../../test/renderApp';
-import {
-  changeServerTrip,
-  emitTripChange,
-  pressButton,
-  renderPassengerTrip,
-} from '../../../test/tripScenarios';
+import { changeServerTrip, emitTripChange, renderPassengerTrip } from '../../../test/tripScenarios';
+import { fillField, pressButton, pressCheckbox, pressRadio } from '../../../test/userActions';
 
 const RATING = '/trips/{id}/rating';
 const QUESTION = 'How was your ride with Sana?';
 
 const findHome = () => screen.findByRole('tab', { name: 'Home' });
 const getSentRatings = () => fakeApi.getRequests('post', RATING).map(({ body }) => body);
-const chooseStars = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
-const chooseTag = (name: string) => userEvent.press(screen.getByRole('checkbox', { name }));
-const typeComment = (text: string) =>
-  fireEvent.changeText(screen.getByLabelText('Add a comment'), text);
 
 async function renderPrompt(endedAt = buildTimestamp()) {
   const adapters = await renderPassengerTrip({ status: 'on_trip' });
@@ -31,9 +23,9 @@ beforeEach(() => fakeApi.on('post', RATING, ({ body }) => changeServerTrip({ rat
 
 it('sends the stars, tags and comment, then returns home', async () => {
   await renderPrompt();
-  await chooseStars('5 stars');
-  await chooseTag('Felt safe');
-  typeComment(' Shukriya ');
+  await pressRadio('5 stars');
+  await pressCheckbox('Felt safe');
+  await fillField('Add a comment', ' Shukriya ');
 
   await pressButton('Send rating');
 
@@ -43,9 +35,9 @@ it('sends the stars, tags and comment, then returns home', async () => {
 
 it('drops a praise tag when the rating is lowered', async () => {
   await renderPrompt();
-  await chooseTag('Polite');
-  await chooseStars('2 stars');
-  await chooseTag('Late');
+  await pressCheckbox('Polite');
+  await pressRadio('2 stars');
+  await pressCheckbox('Late');
 
   await pressButton('Send rating');
 
@@ -63,8 +55,8 @@ it('asks for a star before sending', async () => {
 
 it('refuses a comment of 301 characters', async () => {
   await renderPrompt();
-  await chooseStars('4 stars');
-  typeComment('a'.repeat(301));
+  await pressRadio('4 stars');
+  await fillField('Add a comment', 'a'.repeat(301));
 
   await pressButton('Send rating');
 
@@ -75,8 +67,8 @@ it('refuses a comment of 301 characters', async () => {
 it('keeps the comment when sending fails', async () => {
   fakeApi.fail('post', RATING, 'NETWORK');
   await renderPrompt();
-  await chooseStars('4 stars');
-  typeComment('Shukriya');
+  await pressRadio('4 stars');
+  await fillField('Add a comment', 'Shukriya');
 
   await pressButton('Send rating');
 
@@ -88,7 +80,7 @@ it('treats a rating that already reached the server as sent', async () => {
   await renderPrompt();
   fakeApi.fail('post', RATING, 'TRIP_ALREADY_RATED');
   fakeApi.on('get', '/trips/{id}', () => changeServerTrip({ rating: { stars: 4 } }));
-  await chooseStars('4 stars');
+  await pressRadio('4 stars');
 
   await pressButton('Send rating');
 
@@ -122,7 +114,7 @@ it('rates an earlier trip and goes back', async () => {
   const lastTrip = buildTrip({ status: 'completed', endedAt: buildTimestamp(-7200) });
   fakeApi.on('get', '/trips/{id}', lastTrip);
   await renderApp({ state: buildState({ lastTrip }), route: ['Rate', { tripId: 'trip-1' }] });
-  await chooseStars('3 stars');
+  await pressRadio('3 stars');
 
   await pressButton('Send rating');
 

@@ -1,15 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildApiError, fakeApi } from '../../../test/fakeApi';
-import { buildCaptainState, buildTimestamp } from '../../../test/fixtures';
+import { buildCaptainState } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { buildPerformance } from '../../../test/walletFixtures';
-import { pressButton } from '../../../test/tripScenarios';
 import type { Schemas } from '../../api/types';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const PERFORMANCE = '/captain/performance';
-const DAY_S = 86_400;
 
 async function renderPerformance(overrides: Partial<Schemas['Performance']> = {}) {
   fakeApi.on('get', PERFORMANCE, buildPerformance(overrides));
@@ -66,8 +65,8 @@ it('can return from a week that fails to load', async () => {
 it.each([
   { input: {}, expected: '6 more trips to go' },
   { input: { paid: true }, expected: 'Paid to your wallet' },
-  { input: { periodEnd: buildTimestamp(-60) }, expected: 'This bonus has ended' },
-  { input: { periodStart: buildTimestamp(DAY_S) }, expected: /^Starts on / },
+  { input: { periodEnd: '2027-01-05T19:00:00Z' }, expected: 'This bonus has ended' },
+  { input: { periodStart: '2027-01-06T19:00:00Z' }, expected: 'Starts on 7 January' },
 ])('describes a bonus as $expected', async ({ input, expected }) => {
   const bonus = {
     id: 'bonus-1',
@@ -75,8 +74,8 @@ it.each([
     targetTrips: 30,
     completedTrips: 24,
     reward: 1000,
-    periodStart: buildTimestamp(-DAY_S),
-    periodEnd: buildTimestamp(2 * DAY_S),
+    periodStart: '2027-01-03T19:00:00Z',
+    periodEnd: '2027-01-10T19:00:00Z',
     paid: false,
   };
 
@@ -89,7 +88,7 @@ it('opens her trips', async () => {
   await renderPerformance();
   fakeApi.on('get', '/trips', { items: [] });
 
-  await userEvent.press(screen.getByRole('button', { name: /My trips/ }));
+  await pressButton(/My trips/);
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('TripHistory');
 });

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildCaptainState, buildConfig } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/tripScenarios';
+import { fillField, pressButton, pressRadio } from '../../../test/userActions';
 import { buildTopup } from '../../../test/walletFixtures';
 import type { WalletTransaction } from '../../api/wallet';
 
@@ -14,10 +14,7 @@ const CNIC = 'Last 6 digits of CNIC';
 const WAITING = 'Approve it on your phone';
 
 const getSentTopups = () => fakeApi.getRequests('post', TOPUPS).map(({ body }) => body);
-const typeInto = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
-const chooseOption = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
-const submitForm = () => userEvent.press(screen.getByRole('button', { name: /^Top up/ }));
+const submitForm = () => pressButton(/^Top up/);
 
 async function renderForm() {
   const adapters = await renderApp({ state: buildCaptainState(), tab: 'Wallet', route: ['Topup'] });
@@ -27,7 +24,7 @@ async function renderForm() {
 
 async function startTopup() {
   const adapters = await renderForm();
-  typeInto(CNIC, '345678');
+  await fillField(CNIC, '345678');
   await submitForm();
   await screen.findByText(WAITING);
   return adapters;
@@ -46,9 +43,9 @@ beforeEach(() => {
 
 it('sends a preset amount to her own number, without CNIC digits for Easypaisa', async () => {
   await renderForm();
-  typeInto(CNIC, '345678');
-  await chooseOption('Rs 2,000');
-  await chooseOption('Easypaisa');
+  await fillField(CNIC, '345678');
+  await pressRadio('Rs 2,000');
+  await pressRadio('Easypaisa');
 
   await submitForm();
 
@@ -60,9 +57,9 @@ it('sends a preset amount to her own number, without CNIC digits for Easypaisa',
 
 it('accepts an amount, number and whole CNIC as people type them', async () => {
   await renderForm();
-  typeInto('Amount', 'Rs ۱,۲۵۰');
-  typeInto('JazzCash number', '+92 (0) 380-7654321');
-  typeInto(CNIC, '61101-1234567-8');
+  await fillField('Amount', 'Rs ۱,۲۵۰');
+  await fillField('JazzCash number', '+92 (0) 380-7654321');
+  await fillField(CNIC, '61101-1234567-8');
 
   await submitForm();
 
@@ -79,8 +76,8 @@ it.each([
   { field: CNIC, input: '12345', expected: /Enter the last 6 digits/ },
 ])('refuses $input in $field', async ({ field, input, expected }) => {
   await renderForm();
-  typeInto(CNIC, '345678');
-  typeInto(field, input);
+  await fillField(CNIC, '345678');
+  await fillField(field, input);
 
   await submitForm();
 
@@ -99,7 +96,7 @@ it('offers only the configured provider', async () => {
 
 it('repeats the id after a lost response, so that she is charged once', async () => {
   await renderForm();
-  typeInto(CNIC, '345678');
+  await fillField(CNIC, '345678');
   fakeApi.fail('post', TOPUPS, 'NETWORK');
   await submitForm();
   await screen.findByRole('alert');

@@ -4,7 +4,7 @@ import { fakeApi } from '../../../test/fakeApi';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { buildCaptainState, buildTimestamp } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/tripScenarios';
+import { pressButton } from '../../../test/userActions';
 import { buildTopup } from '../../../test/walletFixtures';
 import type { WalletTransaction } from '../../api/wallet';
 

@@ -50,8 +50,6 @@ function moveCamera(center: [number, number], isGestureActive: boolean) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('sets the token and disables telemetry', async () => {
   createMapAdapter('pk.test');
   await jest.runAllTimersAsync();
