@@ -9,7 +9,7 @@ import { cityStyle } from './cityStyle';
 import { MapLibreContext } from './MapLibreContext';
 
 /** The schematic has no further detail beyond this zoom. */
-const MAXIMUM_CAMERA_ZOOM = 12.8;
+const MAX_CAMERA_ZOOM = 12.8;
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0, direction: 'ltr' } as const;
 
 export function MapLibreView(props: MapViewProps) {
@@ -24,7 +24,7 @@ export function MapLibreView(props: MapViewProps) {
   );
 
   const getCameraOptions = useEffectEvent(() => ({
-    ...(camera && { center: camera.center, zoom: Math.min(camera.zoom, MAXIMUM_CAMERA_ZOOM) }),
+    ...(camera && { center: camera.center, zoom: Math.min(camera.zoom, MAX_CAMERA_ZOOM) }),
     padding: { ...padding, left: 0, right: 0 },
   }));
 

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { api } from './client';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { refreshState, updateState } from './state';
+import { refreshStateAfterError, updateState } from './state';
 import type { Schemas } from './types';
 
 export function useAvailabilityMutation() {
@@ -15,6 +15,6 @@ export function useAvailabilityMutation() {
       void queryClient.resetQueries({ queryKey: queryKeys.requestCards });
     },
     // A refusal means that her balance, lock or approval has changed.
-    onError: () => void refreshState(),
+    onError: refreshStateAfterError,
   });
 }

@@ -1,11 +1,11 @@
-import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { api } from './client';
 import { usePaginatedQuery } from './pagination';
 import { queryKeys } from './queryKeys';
 import { useReviewMutation } from './reviewUsers';
 import type { Schemas } from './types';
+import { useSubmissionId } from './useSubmissionId';
 
 export type Bonus = Schemas['Bonus'];
 
@@ -30,10 +30,12 @@ async function createBonus(id: string, rule: BonusRule, isRetry: boolean) {
 
 /** Edits the bonus `bonusId`, or else creates one. Retries never create a second bonus. */
 export function useSaveBonusMutation(bonusId: string | undefined) {
-  const [newId] = useState(randomUUID);
+  const { getSubmissionId } = useSubmissionId();
   const attemptCount = useRef(0);
 
   return useReviewMutation((rule: BonusRule) =>
-    bonusId ? updateBonus(bonusId, rule) : createBonus(newId, rule, attemptCount.current++ > 0),
+    bonusId
+      ? updateBonus(bonusId, rule)
+      : createBonus(getSubmissionId(), rule, attemptCount.current++ > 0),
   );
 }

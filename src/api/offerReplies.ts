@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { api } from './client';
-import { refreshState, storeTrip, updateState } from './state';
+import { refreshState, refreshStateAfterError, removeOffer, storeTrip } from './state';
 
 /**
  * Accepts an offer, after which the app shows the trip. A failure settles only after the state has
@@ -18,8 +18,7 @@ export function useAcceptOfferMutation() {
 export function useDeclineOfferMutation() {
   return useMutation({
     mutationFn: (id: string) => api.post('/offers/{id}/decline', { path: { id } }),
-    onSuccess: (_, declinedId) =>
-      updateState(({ offers }) => ({ offers: offers.filter(({ id }) => id !== declinedId) })),
-    onError: () => void refreshState(),
+    onSuccess: (_, id) => removeOffer(id),
+    onError: refreshStateAfterError,
   });
 }

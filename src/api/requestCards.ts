@@ -3,10 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { invalidateQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { refreshState, updateState } from './state';
-
-const POLL_INTERVAL_MS = 30_000;
-const POLL_INTERVAL_WITHOUT_SOCKET_MS = 5000;
+import { getPollIntervalMs, refreshState, updateState } from './state';
 
 /** Socket events keep the cards current; polling covers a lost event. */
 export function useRequestCardsQuery(enabled: boolean, isSocketConnected: boolean) {
@@ -15,7 +12,7 @@ export function useRequestCardsQuery(enabled: boolean, isSocketConnected: boolea
     queryFn: ({ signal }) => api.get('/captain/requests', { signal }),
     enabled,
     staleTime: 0,
-    refetchInterval: isSocketConnected ? POLL_INTERVAL_MS : POLL_INTERVAL_WITHOUT_SOCKET_MS,
+    refetchInterval: getPollIntervalMs(isSocketConnected),
   });
 }
 

@@ -1,10 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 
 import { api } from './client';
-import { refreshState, updateState } from './state';
+import { refreshStateAfterError, updateState } from './state';
 import type { Location, RideRequest, Schemas } from './types';
+import { useSubmissionId } from './useSubmissionId';
 
 type Booking = Omit<Schemas['RideRequestInput'], 'id'>;
 
@@ -26,31 +25,22 @@ function postRequest(id: string, booking: Booking) {
   });
 }
 
-/** A failed call may still have been applied, or the request may have ended meanwhile. */
-function refreshAfterError() {
-  void refreshState();
-}
-
 /** Books a ride, after which the app shows the offers. Retrying a booking never makes two. */
 export function useCreateRequestMutation() {
-  const lastAttempt = useRef({ id: '', content: '' });
+  const { getSubmissionId, resetSubmissionId } = useSubmissionId();
 
   return useMutation({
     async mutationFn(booking: Booking) {
-      const content = JSON.stringify(booking);
-      if (content !== lastAttempt.current.content) {
-        lastAttempt.current = { id: randomUUID(), content };
-      }
-      const request = await postRequest(lastAttempt.current.id, booking);
+      const request = await postRequest(getSubmissionId(booking), booking);
       if (request.status === 'open') {
         return request;
       }
       // An earlier attempt reached the server, and its request has ended since.
-      lastAttempt.current.id = randomUUID();
-      return postRequest(lastAttempt.current.id, booking);
+      resetSubmissionId();
+      return postRequest(getSubmissionId(booking), booking);
     },
     onSuccess: (request) => updateState(() => ({ request })),
-    onError: refreshAfterError,
+    onError: refreshStateAfterError,
   });
 }
 
@@ -67,7 +57,7 @@ export function useRaiseFareMutation({ id }: RideRequest) {
     mutationFn: (offeredFare: number) =>
       api.patch('/requests/{id}', { path: { id }, body: { offeredFare } }),
     onSuccess: (request) => updateState((state) => (state.request?.id === id ? { request } : {})),
-    onError: refreshAfterError,
+    onError: refreshStateAfterError,
   });
 }
 
@@ -75,6 +65,6 @@ export function useCancelRequestMutation({ id }: RideRequest) {
   return useMutation({
     mutationFn: () => api.post('/requests/{id}/cancel', { path: { id } }),
     onSuccess: () => updateState(() => ({ request: undefined, offers: [] })),
-    onError: refreshAfterError,
+    onError: refreshStateAfterError,
   });
 }

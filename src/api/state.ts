@@ -1,7 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { syncServerClock } from '../store/serverClockStore';
-import { getServerState, setServerState, useServerState } from '../store/serverStateStore';
+import {
+  getServerState,
+  selectTrip,
+  setServerState,
+  useServerState,
+} from '../store/serverStateStore';
 import { isLaterStatus, isTripEnded } from '../utils/tripStatus';
 import { api } from './client';
 import { queryClient } from './queryClient';
@@ -45,6 +50,11 @@ export async function refreshState() {
   await queryClient.invalidateQueries({ queryKey: queryKeys.state });
 }
 
+/** The `onError` of a mutation, which may have been applied, or refused for a changed state. */
+export function refreshStateAfterError() {
+  void refreshState();
+}
+
 /** Applies a change that a response or an event has confirmed, ahead of the next fetch. */
 export function updateState(getChanges: (state: ServerState) => Partial<ServerState>) {
   const state = getServerState();
@@ -57,6 +67,10 @@ export function updateState(getChanges: (state: ServerState) => Partial<ServerSt
   }
 }
 
+export function removeOffer(offerId: string) {
+  updateState(({ offers }) => ({ offers: offers.filter(({ id }) => id !== offerId) }));
+}
+
 /** Changes fields of the active trip, if it is still `tripId`. */
 export function updateActiveTrip(tripId: string, changes: Partial<Trip>) {
   updateState(({ trip }) => (trip?.id === tripId ? { trip: { ...trip, ...changes } } : {}));
@@ -64,8 +78,7 @@ export function updateActiveTrip(tripId: string, changes: Partial<Trip>) {
 
 /** Stores a trip from a response, unless a later status of the same trip is already known. */
 export function storeTrip(trip: Trip) {
-  const state = getServerState();
-  const known = [state?.trip, state?.lastTrip].find((candidate) => candidate?.id === trip.id);
+  const known = selectTrip(getServerState(), trip.id);
   if (known && isLaterStatus(known.status, trip.status)) {
     return;
   }

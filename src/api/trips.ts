@@ -1,6 +1,6 @@
 import { useQuery, type InfiniteData } from '@tanstack/react-query';
 
-import { getServerState, useServerState } from '../store/serverStateStore';
+import { getServerState, selectTrip, useServerState } from '../store/serverStateStore';
 import { api } from './client';
 import { flattenPages, usePaginatedQuery } from './pagination';
 import { queryClient } from './queryClient';
@@ -18,11 +18,10 @@ export function useTripsQuery() {
 
 /** The trip that the phone already holds, so that it opens at once and without a network. */
 function findKnownTrip(tripId: string): Trip | undefined {
-  const state = getServerState();
   const listedTrips = queryClient
     .getQueriesData<InfiniteData<Schemas['TripPage']>>({ queryKey: [...queryKeys.trips, 'list'] })
     .flatMap(([, pages]) => flattenPages(pages));
-  return [state?.trip, state?.lastTrip, ...listedTrips].find((trip) => trip?.id === tripId);
+  return selectTrip(getServerState(), tripId) ?? listedTrips.find(({ id }) => id === tripId);
 }
 
 export function useTripQuery(tripId: string) {

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
+import { flattenPages } from '../api/pagination';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { colors, radius, spacing } from '../themes';
 import { Button } from './Button';
@@ -34,7 +35,7 @@ export function PaginatedList<Item extends { id: string }>({
 }: PaginatedListProps<Item>) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(query.refetch);
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = flattenPages(query.data);
   const labels = items.map((item) => getSectionLabel?.(item) ?? '');
 
   function fetchNextPageWhenIdle() {

@@ -3,3 +3,6 @@ export const defaultSupportContacts = {
   helplinePhone: process.env.EXPO_PUBLIC_HELPLINE_PHONE ?? '',
   whatsappPhone: process.env.EXPO_PUBLIC_WHATSAPP_PHONE ?? '',
 };
+
+export const POLICE_PHONE = '15';
+export const RESCUE_PHONE = '1122';

@@ -1,17 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { LocationAdapter, PermissionStatus } from '../services/adapters';
+import { readLocationAccess, type LocationAccess } from '../services/locate';
 import { usePlatform } from '../services/PlatformContext';
 
 /** The phone's location switch raises no event, so it is polled. */
 const POLL_INTERVAL_MS = 3000;
-
-export type LocationAccess = PermissionStatus | 'disabled';
-
-async function readLocationAccess(location: LocationAdapter): Promise<LocationAccess> {
-  const permission = await location.getPermission();
-  return permission === 'granted' && !(await location.isEnabled()) ? 'disabled' : permission;
-}
 
 /** Returns whether the app can read the position, or undefined until that is known. */
 export function useLocationAccess(enabled = true): LocationAccess | undefined {

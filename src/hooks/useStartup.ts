@@ -11,7 +11,6 @@ import {
 } from '../store/applicationDraftStore';
 import { hydrateStores } from '../store/createStore';
 import { persistSession, restoreSession } from '../store/sessionStore';
-import { useSettingsStore } from '../store/settingsStore';
 
 function subscribeToForeground(listener: (isForeground: boolean) => void) {
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
@@ -29,7 +28,7 @@ export function useStartup(
     setApiUrl(apiUrl);
     onlineManager.setEventListener(network.subscribe);
     focusManager.setEventListener(subscribeToForeground);
-    void Promise.all([hydrateStores(), useSettingsStore.persist.rehydrate()])
+    void hydrateStores()
       .then(() => restoreSession(secureStorage))
       .then(() => restoreDraftCnic(secureStorage))
       .then(() => setIsStarted(true));

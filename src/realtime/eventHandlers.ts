@@ -1,7 +1,7 @@
 import { storeMessage } from '../api/messages';
 import { invalidateQueries, queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
-import { refreshState, updateState } from '../api/state';
+import { refreshState, removeOffer, updateState } from '../api/state';
 import type { RequestCard, Schemas } from '../api/types';
 import { storeCaptainPosition } from '../store/captainPositionStore';
 import { getServerState } from '../store/serverStateStore';
@@ -37,10 +37,6 @@ function refreshStateAnd(...keys: (readonly unknown[])[]) {
   void refreshState();
 }
 
-function removeOffer({ offerId }: Schemas['OfferEndedPayload']) {
-  updateState(({ offers }) => ({ offers: offers.filter(({ id }) => id !== offerId) }));
-}
-
 const handlers: { [Type in ServerEventType]?: (data: ServerEvents[Type]) => void } = {
   'auth.ok': refetchAll,
   'state.stale': refetchAll,
@@ -56,8 +52,8 @@ const handlers: { [Type in ServerEventType]?: (data: ServerEvents[Type]) => void
   },
 
   'offer.sent': (offer) => updateState(({ offers }) => ({ offers: upsertById(offers, offer) })),
-  'offer.expired': removeOffer,
-  'offer.declined': removeOffer,
+  'offer.expired': ({ offerId }) => removeOffer(offerId),
+  'offer.declined': ({ offerId }) => removeOffer(offerId),
   'offer.accepted': () => refreshStateAnd(queryKeys.trips),
 
   'trip.stage': ({ tripId, status }) => {

@@ -1,4 +1,4 @@
-import type { LocationAdapter, LocationFix } from './adapters';
+import type { LocationAdapter, LocationFix, PermissionStatus } from './adapters';
 
 export const FIX_TIMEOUT_MS = 10_000;
 
@@ -6,12 +6,18 @@ export type LocateFailure = 'denied' | 'disabled' | 'noFix';
 
 export type LocateResult = { status: 'found'; fix: LocationFix } | { status: LocateFailure };
 
+/** The location permission, or `disabled` if it is granted while the phone's switch is off. */
+export type LocationAccess = PermissionStatus | 'disabled';
+
+export async function readLocationAccess(location: LocationAdapter): Promise<LocationAccess> {
+  const permission = await location.getPermission();
+  return permission === 'granted' && !(await location.isEnabled()) ? 'disabled' : permission;
+}
+
 async function readFix(location: LocationAdapter): Promise<LocateResult> {
-  if ((await location.getPermission()) !== 'granted') {
-    return { status: 'denied' };
-  }
-  if (!(await location.isEnabled())) {
-    return { status: 'disabled' };
+  const access = await readLocationAccess(location);
+  if (access !== 'granted') {
+    return { status: access === 'disabled' ? 'disabled' : 'denied' };
   }
   return { status: 'found', fix: await location.getCurrentFix() };
 }

@@ -6,6 +6,7 @@ import type { CameraAdapter, SecureStorageAdapter, Unsubscribe } from '../servic
 import { formatApplicationFields } from '../utils/applicationInput';
 import { VEHICLE_TYPES } from '../utils/vehicleTypes';
 import { createPersistedStore, createUserStore } from './createStore';
+import { readSecureItem, writeSecureItem } from './secureItems';
 
 const CNIC_KEY = 'applicationCnic';
 
@@ -103,21 +104,18 @@ export function clearDraft() {
 
 /** Loads the CNIC of a stored draft. Secure storage can outlive the draft, as after a reinstall. */
 export async function restoreDraftCnic(secureStorage: SecureStorageAdapter) {
-  const cnic = await secureStorage.getItem(CNIC_KEY).catch(() => null);
+  const cnic = await readSecureItem(secureStorage, CNIC_KEY);
   if (cnic && useApplicationDraftStore.getState().isStarted) {
     useCnicStore.setState({ cnic });
   } else if (cnic) {
-    await secureStorage.removeItem(CNIC_KEY).catch(console.warn);
+    await writeSecureItem(secureStorage, CNIC_KEY, null);
   }
 }
 
 export function persistDraftCnic(secureStorage: SecureStorageAdapter): Unsubscribe {
   return useCnicStore.subscribe(({ cnic }, previous) => {
     if (cnic !== previous.cnic) {
-      const write = cnic
-        ? secureStorage.setItem(CNIC_KEY, cnic)
-        : secureStorage.removeItem(CNIC_KEY);
-      write.catch(console.warn);
+      void writeSecureItem(secureStorage, CNIC_KEY, cnic);
     }
   });
 }

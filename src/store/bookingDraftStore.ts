@@ -20,7 +20,7 @@ type BookingDraft = {
 };
 
 /** A smaller movement is GPS noise. */
-const MINIMUM_GPS_MOVEMENT_M = 25;
+const MIN_GPS_MOVEMENT_M = 25;
 
 export const useBookingDraftStore = createUserStore<BookingDraft>({
   followsGps: true,
@@ -66,7 +66,7 @@ export function followGps() {
 /** Moves the pickup to a GPS fix, unless she has chosen the pickup herself. */
 export function applyGpsFix({ lat, lng }: Coordinates) {
   const { pickup, followsGps } = useBookingDraftStore.getState();
-  if (followsGps && (!pickup || getDistanceM(pickup, { lat, lng }) >= MINIMUM_GPS_MOVEMENT_M)) {
+  if (followsGps && (!pickup || getDistanceM(pickup, { lat, lng }) >= MIN_GPS_MOVEMENT_M)) {
     changeRide({ pickup: { lat, lng } });
   }
 }

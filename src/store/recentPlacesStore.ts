@@ -4,7 +4,7 @@ import { getDistanceM } from '../utils/geo';
 import type { NamedPoint } from '../utils/placeNames';
 import { createPersistedStore } from './createStore';
 
-const MAXIMUM_PLACE_COUNT = 8;
+const MAX_PLACE_COUNT = 8;
 const DUPLICATE_RADIUS_M = 50;
 
 const placeSchema = z.object({
@@ -31,7 +31,7 @@ export function addRecentPlace(place: NamedPoint) {
       (other) => other.name !== place.name && getDistanceM(other, place) > DUPLICATE_RADIUS_M,
     );
   useRecentPlacesStore.setState({
-    places: [placeSchema.parse(place), ...others].slice(0, MAXIMUM_PLACE_COUNT),
+    places: [placeSchema.parse(place), ...others].slice(0, MAX_PLACE_COUNT),
   });
 }
 

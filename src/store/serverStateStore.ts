@@ -35,6 +35,11 @@ export function getServerState(): ServerState | undefined {
   return useServerStateStore.getState().state;
 }
 
+/** Returns the active or the last trip, if it is `tripId`. */
+export function selectTrip(state: ServerState | undefined, tripId: string | undefined) {
+  return [state?.trip, state?.lastTrip].find((trip) => trip?.id === tripId);
+}
+
 /** Unchanged parts keep their identity, so that their subscribers do not re-render. */
 export function setServerState(state: ServerState) {
   useServerStateStore.setState({ state: replaceEqualDeep(getServerState(), state) });

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { SecureStorageAdapter, Unsubscribe } from '../services/adapters';
 import { clearUserData } from './createStore';
+import { readSecureItem, writeSecureItem } from './secureItems';
 
 const TOKEN_KEY = 'sessionToken';
 
@@ -17,9 +18,9 @@ export function clearSession() {
   clearUserData();
 }
 
-/** Loads the stored token. A read can throw after a reinstall, which counts as signed out. */
+/** Loads the stored token. Without one, it also removes the data of an earlier session. */
 export async function restoreSession(secureStorage: SecureStorageAdapter) {
-  const token = await secureStorage.getItem(TOKEN_KEY).catch(() => null);
+  const token = await readSecureItem(secureStorage, TOKEN_KEY);
   if (token) {
     useSessionStore.setState({ token });
   } else {
@@ -27,12 +28,7 @@ export async function restoreSession(secureStorage: SecureStorageAdapter) {
   }
 }
 
-/** Stores each change of the token. After a failed write, the session lasts until a restart. */
+/** Stores each change of the token. */
 export function persistSession(secureStorage: SecureStorageAdapter): Unsubscribe {
-  return useSessionStore.subscribe(({ token }) => {
-    const write = token
-      ? secureStorage.setItem(TOKEN_KEY, token)
-      : secureStorage.removeItem(TOKEN_KEY);
-    write.catch(console.warn);
-  });
+  return useSessionStore.subscribe(({ token }) => writeSecureItem(secureStorage, TOKEN_KEY, token));
 }

@@ -1,30 +1,18 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { i18n, LANGUAGES, type Language } from '../translations';
+import { createPersistedStore } from './createStore';
 
-type SettingsState = { language: Language };
+export const useSettingsStore = createPersistedStore({
+  name: 'settings',
+  version: 0,
+  keepOnSignOut: true,
+  schema: z.object({ language: z.enum(LANGUAGES) }),
+  initialState: { language: getLocales()[0].languageCode === 'ur' ? 'ur' : 'en' },
+});
 
-const storedSettingsSchema = z.object({ language: z.enum(LANGUAGES) });
-
-/** Settings of the phone rather than of an account: they outlive a sign-out. */
-export const useSettingsStore = create<SettingsState>()(
-  persist(
-    (): SettingsState => ({
-      language: getLocales()[0].languageCode === 'ur' ? 'ur' : 'en',
-    }),
-    {
-      name: 'settings',
-      storage: createJSONStorage(() => AsyncStorage),
-      merge: (stored, current) => ({ ...current, ...storedSettingsSchema.safeParse(stored).data }),
-    },
-  ),
-);
-
-function applyLanguage({ language }: SettingsState) {
+function applyLanguage({ language }: { language: Language }) {
   if (i18n.language !== language) {
     void i18n.changeLanguage(language);
   }

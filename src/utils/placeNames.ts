@@ -9,16 +9,17 @@ export type NamedPoint = Coordinates & PlaceNames;
 /** A point within this distance of a place is that place; a farther one is near it. */
 const SAME_PLACE_RADIUS_M = 100;
 
-function localize(english: string, urdu: string | undefined): string {
+/** Returns the name in the current language, or the English one if there is no Urdu one. */
+export function localizeName(english = '', urdu = ''): string {
   return (i18n.language === 'ur' && urdu) || english;
 }
 
 export function getPlaceName({ name, nameUr }: PlaceNames): string {
-  return localize(name, nameUr);
+  return localizeName(name, nameUr);
 }
 
 export function getPlaceAddress({ address, addressUr }: PlaceNames): string {
-  return localize(address, addressUr);
+  return localizeName(address, addressUr);
 }
 
 /** Returns the name with its area but without its city, such as "NUST, H-12". */

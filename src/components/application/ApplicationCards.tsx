@@ -10,6 +10,7 @@ import { formatCnic, getAge } from '../../utils/applicationInput';
 import { formatDate } from '../../utils/dates';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { DetailRow } from '../DetailRow';
 import { ListRow } from '../ListRow';
 import { Plate } from '../Plate';
 import { Row } from '../Row';
@@ -106,19 +107,6 @@ export function DetailsCard({
   );
 }
 
-type DetailRowProps = { label: string; value: string; isFigure?: boolean };
-
-function DetailRow({ label, value, isFigure }: DetailRowProps) {
-  return (
-    <Row spread gap={spacing.lg}>
-      <Text color="textSecondary">{label}</Text>
-      <Text variant={isFigure ? 'figureSmall' : 'label'} style={styles.value}>
-        {value}
-      </Text>
-    </Row>
-  );
-}
-
 type VehicleCardProps = { vehicle: Schemas['Vehicle']; onChange?: () => void };
 
 export function VehicleCard({ vehicle, onChange }: VehicleCardProps) {
@@ -146,5 +134,4 @@ const styles = StyleSheet.create({
   change: { marginVertical: -spacing.card, marginEnd: -spacing.md },
   underPhoto: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
   photo: { flex: 1, gap: spacing.sm },
-  value: { flexShrink: 1 },
 });

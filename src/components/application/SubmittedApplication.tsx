@@ -77,7 +77,7 @@ export function SubmittedApplication({ application }: ApplicationProps) {
   );
 }
 
-/** The one thing to do next with an application in its status. */
+/** The next action for the status of `application`. */
 export function ApplicationAction({ application }: ApplicationProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -11,8 +11,8 @@ import { useSignInChannels } from '../../api/config';
 import { setServerError } from '../../api/errorMessage';
 import type { Schemas } from '../../api/types';
 import { phoneSchema } from '../../utils/typedInput';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { FieldError } from '../FieldError';
 import { FormTextField } from '../FormTextField';
 import { SegmentedControl } from '../SegmentedControl';
 
@@ -27,7 +27,6 @@ export function PhoneForm({ onCodeRequested }: { onCodeRequested: () => void }) 
   const channels = useSignInChannels();
   const [chosenChannel, setChosenChannel] = useState<Schemas['Channel']>();
   const channel = chosenChannel ?? channels[0] ?? 'sms';
-  const serverError = form.formState.errors.root?.server?.message;
 
   const submit = form.handleSubmit(({ phone }) =>
     sendCode.mutate(
@@ -63,7 +62,7 @@ export function PhoneForm({ onCodeRequested }: { onCodeRequested: () => void }) 
           onChange={setChosenChannel}
         />
       )}
-      {!!serverError && <Banner tone="failed" message={serverError} />}
+      <FieldError message={form.formState.errors.root?.server?.message} />
       <Button label={t('auth.signIn.submit')} pending={sendCode.isPending} onPress={submit} />
     </>
   );

@@ -13,7 +13,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { InputSheet } from '../InputSheet';
 
-const MAXIMUM_NOTE_LENGTH = 120;
+const MAX_NOTE_LENGTH = 120;
 
 /** The payment method and the pickup note. */
 export function RideExtras() {
@@ -44,12 +44,12 @@ export function RideExtras() {
           title={t('booking.note.title')}
           subtitle={t('booking.note.hint')}
           initialText={note}
-          schema={createOptionalTextSchema(MAXIMUM_NOTE_LENGTH)}
+          schema={createOptionalTextSchema(MAX_NOTE_LENGTH)}
           field={{
             label: t('booking.note.title'),
             hideLabel: true,
             placeholder: t('booking.note.placeholder'),
-            maxCodePoints: MAXIMUM_NOTE_LENGTH,
+            maxCodePoints: MAX_NOTE_LENGTH,
           }}
           onSubmit={setPickupNote}
           onClose={() => setIsEditing(false)}

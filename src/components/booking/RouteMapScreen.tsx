@@ -14,9 +14,9 @@ import { MapScreen } from '../map/MapScreen';
 import { Row } from '../Row';
 
 /** In a shorter window the arc is so small that a label on it would hide both of its ends. */
-const ARC_LABEL_MINIMUM_HEIGHT = 780;
+const MIN_ARC_LABEL_HEIGHT = 780;
 /** The same holds for a shorter route, because the zoom is limited. */
-const ARC_LABEL_MINIMUM_DISTANCE_M = 3000;
+const MIN_ARC_LABEL_DISTANCE_M = 3000;
 
 type RouteMapScreenProps = {
   pickup: Coordinates;
@@ -30,8 +30,8 @@ type RouteMapScreenProps = {
 export function RouteMapScreen({ pickup, dropoff, route, ...sheet }: RouteMapScreenProps) {
   const { t } = useTranslation();
   const isLabelOnArc =
-    useWindowDimensions().height >= ARC_LABEL_MINIMUM_HEIGHT &&
-    (route?.distanceM ?? 0) >= ARC_LABEL_MINIMUM_DISTANCE_M;
+    useWindowDimensions().height >= MIN_ARC_LABEL_HEIGHT &&
+    (route?.distanceM ?? 0) >= MIN_ARC_LABEL_DISTANCE_M;
   const label =
     route &&
     t('booking.fare.distanceAndDuration', {

@@ -1,5 +1,5 @@
 import type { CaptainState } from '../../api/types';
-import type { LocationAccess } from '../../hooks/useLocationAccess';
+import type { LocationAccess } from '../../services/locate';
 
 /** Why a captain cannot go online. */
 export type OnlineBlocker =
@@ -18,7 +18,7 @@ type Conditions = {
   minimumBalance: number;
 };
 
-/** Returns the first thing that she must resolve, or undefined if she can go online. */
+/** Returns the first condition that she must resolve, or undefined if she can go online. */
 export function findOnlineBlocker(conditions: Conditions): OnlineBlocker | undefined {
   const { captain, isLocked, locationAccess, minimumBalance } = conditions;
   if (!captain) {

@@ -3,6 +3,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { POLICE_PHONE } from '../../config/supportContacts';
 import { useSupportActions } from '../../hooks/useSupportActions';
 import { spacing } from '../../themes';
 import { Button } from '../Button';
@@ -10,8 +11,6 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
-
-const POLICE_PHONE = '15';
 
 export function EmergencyCard() {
   const { t } = useTranslation();

@@ -8,12 +8,12 @@ export const DEFAULT_CENTER: Coordinates = { lat: 33.7, lng: 73.045 };
 
 const CITY_ZOOM = 11.5;
 const STREET_ZOOM = 15;
-const MAXIMUM_FIT_ZOOM = 15.5;
+const MAX_FIT_ZOOM = 15.5;
 /** The width in points of the whole world at zoom 0. */
 const WORLD_SIZE = 512;
 /** Room for the markers and labels around the framed points. */
 const FIT_MARGIN = { horizontal: 64, vertical: 44 };
-const MINIMUM_FIT_SIZE = 48;
+const MIN_FIT_SIZE = 48;
 
 function getRange(values: number[]) {
   const minimum = Math.min(...values);
@@ -22,7 +22,7 @@ function getRange(values: number[]) {
 }
 
 function getFitZoom(spanDegrees: number, sizePoints: number): number {
-  return Math.log2((Math.max(sizePoints, MINIMUM_FIT_SIZE) * 360) / (WORLD_SIZE * spanDegrees));
+  return Math.log2((Math.max(sizePoints, MIN_FIT_SIZE) * 360) / (WORLD_SIZE * spanDegrees));
 }
 
 /** Returns the camera that shows `points`, and the arcs between them, in an area of `size`. */
@@ -43,7 +43,7 @@ export function frameCamera(points: readonly Coordinates[], size: MapSize): MapC
     zoom: Math.min(
       getFitZoom(lngs.span, size.width - 2 * FIT_MARGIN.horizontal),
       getFitZoom(mercatorLatSpan, size.height - 2 * FIT_MARGIN.vertical),
-      MAXIMUM_FIT_ZOOM,
+      MAX_FIT_ZOOM,
     ),
   };
 }

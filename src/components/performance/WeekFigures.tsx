@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { spacing } from '../../themes';
-import { Card, ListCard } from '../Card';
+import { ListCard } from '../Card';
+import { FigureCards } from '../FigureCards';
 import { ListRow } from '../ListRow';
 import { SectionLabel } from '../SectionLabel';
-import { Text } from '../Text';
 
 const FIGURE_NAMES = ['earnings', 'rating', 'acceptance', 'completion'] as const;
 
@@ -15,30 +13,17 @@ function formatRate(rate: number | undefined) {
 }
 
 export function WeekFigures({ performance }: { performance: Schemas['Performance'] }) {
-  return (
-    <View style={styles.figures}>
-      <Figure name="rating" value={performance.ratingAvg?.toFixed(1)} />
-      <Figure name="acceptance" value={formatRate(performance.acceptanceRate)} />
-      <Figure name="completion" value={formatRate(performance.completionRate)} />
-    </View>
-  );
-}
-
-type FigureProps = { name: (typeof FIGURE_NAMES)[number]; value: string | undefined };
-
-function Figure({ name, value }: FigureProps) {
   const { t } = useTranslation();
-  const label = t(`performance.figures.${name}.label`);
+  const { ratingAvg, acceptanceRate, completionRate } = performance;
 
   return (
-    <Card style={styles.figure}>
-      <View accessible role="group" aria-label={`${label}: ${value ?? t('performance.noData')}`}>
-        <Text variant="figureMedium">{value ?? '–'}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {label}
-        </Text>
-      </View>
-    </Card>
+    <FigureCards
+      figures={[
+        { label: t('performance.figures.rating.label'), value: ratingAvg?.toFixed(1) },
+        { label: t('performance.figures.acceptance.label'), value: formatRate(acceptanceRate) },
+        { label: t('performance.figures.completion.label'), value: formatRate(completionRate) },
+      ]}
+    />
   );
 }
 
@@ -60,8 +45,3 @@ export function FigureExplanations() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1, minWidth: '30%' },
-});

@@ -1,8 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/errorMessage';
-import { MAX_REPORT_TEXT_LENGTH, useReplyMutation } from '../../api/reports';
+import { useReplyMutation } from '../../api/reports';
 import type { Schemas } from '../../api/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import {
@@ -12,7 +11,7 @@ import {
 } from '../../store/reportDraftStore';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { MessageComposer } from '../MessageComposer';
+import { ReplyField } from './ReplyField';
 
 export function ReplyComposer({
   thread: { report, canReply },
@@ -47,14 +46,11 @@ export function ReplyComposer({
       {report.status === 'closed' && (
         <Banner tone="neutral" icon={Info} message={t('reports.thread.reopenHint')} />
       )}
-      <MessageComposer
+      <ReplyField
+        reportId={report.id}
         label={t('reports.thread.reply')}
-        value={draft?.body ?? ''}
-        onChangeText={(body) => saveReplyDraft(report.id, body)}
-        onSend={(body) => draft && reply.mutate({ id: draft.id, body })}
-        maxCodePoints={MAX_REPORT_TEXT_LENGTH}
-        pending={reply.isPending}
-        error={reply.error ? getErrorMessage(reply.error) : undefined}
+        mutation={reply}
+        onSend={reply.mutate}
       />
     </>
   );

@@ -6,7 +6,8 @@ import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
-import { CATEGORY_APPEARANCES, getReportTitle, STATUS_TONES } from './reportLabels';
+import { CATEGORY_APPEARANCES, getReportTitle } from './reportLabels';
+import { ReportStatusPill } from './ReportStatusPill';
 
 export function ReportCard({ report, onPress }: { report: Report; onPress: () => void }) {
   const { t } = useTranslation();
@@ -22,10 +23,7 @@ export function ReportCard({ report, onPress }: { report: Report; onPress: () =>
           report.hasUnreadReply ? (
             <Pill tone="action" label={t('reports.newReply')} />
           ) : (
-            <Pill
-              tone={STATUS_TONES[report.status]}
-              label={t(`reports.statuses.${report.status}`)}
-            />
+            <ReportStatusPill status={report.status} />
           )
         }
       />

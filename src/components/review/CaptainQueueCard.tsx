@@ -21,6 +21,7 @@ import { Text } from '../Text';
 type CaptainQueueCardProps = { item: Schemas['ReviewCaptain'] };
 
 export function CaptainQueueCard({ item }: CaptainQueueCardProps) {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id, name, photoUrl, vehicle } = item.captain;
   const photo = usePhotoSource(photoUrl);
@@ -31,7 +32,7 @@ export function CaptainQueueCard({ item }: CaptainQueueCardProps) {
         flush
         leading={<Avatar name={name} photo={photo} size={48} />}
         title={name}
-        subtitle={`${vehicle.colour} ${vehicle.make} ${vehicle.model}`}
+        subtitle={t('trip.vehicle', vehicle)}
         trailing={<Icon icon={ChevronRight} size={18} color="placeholder" />}
       />
       <Divider />

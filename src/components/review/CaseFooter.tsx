@@ -4,17 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '../../api/errorMessage';
-import { MAX_REPORT_TEXT_LENGTH } from '../../api/reports';
 import { useAnswerReportMutation } from '../../api/reviewReports';
 import type { Schemas } from '../../api/types';
-import { saveReplyDraft, useReportDraftStore } from '../../store/reportDraftStore';
 import { useUser } from '../../store/serverStateStore';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Checkbox } from '../Checkbox';
 import { confirmAction } from '../ConfirmDialog';
-import { MessageComposer } from '../MessageComposer';
+import { ReplyField } from '../reports/ReplyField';
 import { getUserName } from './reviewLabels';
 import { useTakeReport } from './useTakeReport';
 
@@ -64,21 +61,17 @@ export function CaseFooter({ summary }: CaseFooterProps) {
 
 function AnswerComposer({ summary: { report } }: CaseFooterProps) {
   const { t } = useTranslation();
-  const draft = useReportDraftStore((drafts) => drafts.replies[report.id]);
   const answer = useAnswerReportMutation(report.id);
   const [shouldClose, setShouldClose] = useState(false);
 
   return (
     <View>
       <Checkbox label={t('review.answer.close')} checked={shouldClose} onChange={setShouldClose} />
-      <MessageComposer
+      <ReplyField
+        reportId={report.id}
         label={t('review.answer.label')}
-        value={draft?.body ?? ''}
-        onChangeText={(body) => saveReplyDraft(report.id, body)}
-        onSend={(body) => draft && answer.mutate({ id: draft.id, body, close: shouldClose })}
-        maxCodePoints={MAX_REPORT_TEXT_LENGTH}
-        pending={answer.isPending}
-        error={answer.error ? getErrorMessage(answer.error) : undefined}
+        mutation={answer}
+        onSend={(reply) => answer.mutate({ ...reply, close: shouldClose })}
       />
     </View>
   );

@@ -76,7 +76,7 @@ function TripFacts({ trip }: { trip: Trip }) {
       <Divider />
       <ListRow
         flush
-        title={`${vehicle.colour} ${vehicle.make} ${vehicle.model}`}
+        title={t('trip.vehicle', vehicle)}
         trailing={!!vehicle.plate && <Plate plate={vehicle.plate} />}
       />
       <Row spread>

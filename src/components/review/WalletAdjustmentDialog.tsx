@@ -1,8 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,6 +8,7 @@ import { z } from 'zod';
 import { setServerError } from '../../api/errorMessage';
 import { useAdjustWalletMutation } from '../../api/reviewUsers';
 import type { Schemas } from '../../api/types';
+import { useSubmissionId } from '../../api/useSubmissionId';
 import type { TranslationKey } from '../../translations';
 import { formatMoney } from '../../utils/format';
 import { amountSchema } from '../../utils/typedInput';
@@ -46,7 +45,7 @@ export function WalletAdjustmentDialog({
   const { t } = useTranslation();
   const adjustWallet = useAdjustWalletMutation(party.id);
   // The id changes only after a response, so a retry after a timeout cannot pay twice.
-  const [adjustmentId, setAdjustmentId] = useState(randomUUID);
+  const { getSubmissionId, resetSubmissionId } = useSubmissionId();
   const form = useForm({
     resolver: zodResolver(adjustmentSchema),
     defaultValues: { direction: 'credit' as const, amount: '', reason: '' },
@@ -57,12 +56,12 @@ export function WalletAdjustmentDialog({
   const submitAdjustment = form.handleSubmit(async ({ direction, amount, reason }) => {
     try {
       await adjustWallet.mutateAsync({
-        id: adjustmentId,
+        id: getSubmissionId(),
         amount: direction === 'credit' ? amount : -amount,
         reason,
         reportId,
       });
-      setAdjustmentId(randomUUID());
+      resetSubmissionId();
       onClose();
       form.reset();
     } catch (error) {
@@ -95,7 +94,7 @@ export function WalletAdjustmentDialog({
         label={t('review.wallet.amount')}
         prefix="Rs"
         figures
-        keyboardType="number-pad"
+        inputMode="numeric"
       />
       <FormTextField
         control={form.control}

@@ -1,11 +1,11 @@
 import type { Location, Trip } from '../../api/types';
 import type { Tone } from '../../themes';
 import { i18n } from '../../translations';
+import { localizeName } from '../../utils/placeNames';
 
 /** The address in the current language. An erased trip has none. */
 export function getAddressLabel(location: Location | undefined) {
-  const urduAddress = i18n.language === 'ur' ? location?.addressUr : undefined;
-  return urduAddress || location?.address || i18n.t('rides.unknownPlace');
+  return localizeName(location?.address, location?.addressUr) || i18n.t('rides.unknownPlace');
 }
 
 export function getRouteLabel({ pickup, dropoff }: Trip) {

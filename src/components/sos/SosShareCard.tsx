@@ -8,7 +8,7 @@ import type { Trip } from '../../api/types';
 import { usePermission } from '../../hooks/usePermission';
 import type { Coordinates } from '../../services/mapAdapter';
 import { usePlatform } from '../../services/PlatformContext';
-import { useServerState } from '../../store/serverStateStore';
+import { selectTrip, useServerState } from '../../store/serverStateStore';
 import { colors } from '../../themes';
 import { i18n } from '../../translations';
 import { Banner } from '../Banner';
@@ -33,9 +33,7 @@ export function SosShareCard({ tripId }: { tripId: string }) {
   const { links, location } = usePlatform();
   const permission = usePermission(location);
   const { status, getPosition, refreshPosition } = useSosPosition();
-  const trip = useServerState((state) =>
-    [state.trip, state.lastTrip].find((stored) => stored?.id === tripId),
-  );
+  const trip = useServerState((state) => selectTrip(state, tripId));
   const [isLocating, setIsLocating] = useState(false);
 
   async function sharePosition() {

@@ -4,6 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { POLICE_PHONE, RESCUE_PHONE } from '../../config/supportContacts';
 import { useSupportActions } from '../../hooks/useSupportActions';
 import { closeSosSheet, useSosSheetStore } from '../../store/sosSheetStore';
 import { spacing } from '../../themes';
@@ -14,9 +15,6 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { SosAlertCard } from './SosAlertCard';
 import { SosShareCard } from './SosShareCard';
-
-const POLICE_PHONE = '15';
-const RESCUE_PHONE = '1122';
 
 /** Opened by `SosButton`. Render it once, beside the navigator. */
 export function SosSheet() {

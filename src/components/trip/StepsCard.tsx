@@ -21,6 +21,7 @@ import { useServerState } from '../../store/serverStateStore';
 import { colors, radius, shadows, spacing } from '../../themes';
 import { i18n } from '../../translations';
 import { formatDistance } from '../../utils/format';
+import { localizeName } from '../../utils/placeNames';
 import { getNextStop } from '../../utils/tripStatus';
 import { ListCard } from '../Card';
 import { Icon } from '../Icon';
@@ -44,7 +45,7 @@ const DIRECTION_ICONS: Record<Schemas['Direction'], LucideIcon> = {
 };
 
 function describeStep({ direction, placeName, placeNameUr }: Schemas['RouteStep']): string {
-  const place = (i18n.language === 'ur' && placeNameUr) || placeName;
+  const place = localizeName(placeName, placeNameUr);
   const values = { direction: i18n.t(`trip.steps.directions.${direction}`), place };
   return place ? i18n.t('trip.steps.headToward', values) : i18n.t('trip.steps.head', values);
 }

@@ -4,7 +4,7 @@ import type { Trip } from '../../api/types';
 import { useOutboxItems } from '../../realtime/outbox';
 import { useFollowedTripStore } from '../../store/followedTripStore';
 import type { OutboxItemOf } from '../../store/outboxStore';
-import { useServerState } from '../../store/serverStateStore';
+import { selectTrip, useServerState } from '../../store/serverStateStore';
 import { isLaterStatus } from '../../utils/tripStatus';
 
 function applyQueuedStage(trip: Trip, item: OutboxItemOf<'stage'>): Trip {
@@ -18,9 +18,7 @@ function applyQueuedStage(trip: Trip, item: OutboxItemOf<'stage'>): Trip {
 /** Returns the active or just-ended trip, with the stage changes that are still in the outbox. */
 export function useFollowedTrip(): Trip | undefined {
   const tripId = useFollowedTripStore((followed) => followed.tripId);
-  const trip = useServerState((state) =>
-    [state.trip, state.lastTrip].find((candidate) => candidate?.id === tripId),
-  );
+  const trip = useServerState((state) => selectTrip(state, tripId));
   const stageItems = useOutboxItems('stage');
 
   return useMemo(() => trip && stageItems.reduce(applyQueuedStage, trip), [trip, stageItems]);

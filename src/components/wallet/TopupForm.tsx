@@ -6,7 +6,6 @@ import type { Config } from '../../api/types';
 import { useServerState } from '../../store/serverStateStore';
 import { formatMoney, formatNumber } from '../../utils/format';
 import { amountSchema } from '../../utils/typedInput';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
@@ -31,7 +30,6 @@ export function TopupForm({ config, onCreated }: TopupFormProps) {
   const { field: providerField } = useController({ control, name: 'provider' });
   const amount = amountSchema.safeParse(amountField.value).data;
   const provider = t(`wallet.providers.${providerField.value}`);
-  const serverMessage = formState.errors.root?.server?.message;
 
   return (
     <Screen
@@ -40,7 +38,7 @@ export function TopupForm({ config, onCreated }: TopupFormProps) {
       banner={<OfflineBanner fullWidth message={t('wallet.topup.offline')} />}
       footer={
         <>
-          {!!serverMessage && <Banner tone="failed" message={serverMessage} />}
+          <FieldError message={formState.errors.root?.server?.message} />
           <Button
             label={
               amount ? t('wallet.topup.submit', { amount: formatMoney(amount) }) : t('wallet.topUp')
@@ -61,7 +59,7 @@ export function TopupForm({ config, onCreated }: TopupFormProps) {
             maximum: formatMoney(config.maximumTopup),
           })}
           prefix="Rs"
-          keyboardType="number-pad"
+          inputMode="numeric"
           selectTextOnFocus
           figures
         />
@@ -95,7 +93,7 @@ export function TopupForm({ config, onCreated }: TopupFormProps) {
           name="phone"
           label={t('wallet.topup.phone', { provider })}
           hint={t('wallet.topup.phoneHint')}
-          keyboardType="phone-pad"
+          inputMode="tel"
           autoComplete="tel"
           figures
         />
@@ -105,7 +103,7 @@ export function TopupForm({ config, onCreated }: TopupFormProps) {
             name="cnicLast6"
             label={t('wallet.topup.cnic')}
             hint={t('wallet.topup.cnicHint')}
-            keyboardType="number-pad"
+            inputMode="numeric"
             autoComplete="off"
             figures
           />

@@ -10,11 +10,10 @@ import { colors, spacing } from '../../themes';
 import { i18n } from '../../translations';
 import { formatDateTime } from '../../utils/dates';
 import { formatMoney } from '../../utils/format';
-import { ListCard } from '../Card';
+import { Card } from '../Card';
+import { DetailRow } from '../DetailRow';
 import { Money } from '../Money';
 import { Outcome } from '../Outcome';
-import { Row } from '../Row';
-import { Text } from '../Text';
 
 const STATUS_ICONS = { pending: Smartphone, success: Check, failed: X };
 
@@ -48,26 +47,13 @@ export function TopupReceipt({ topup }: { topup: WalletTransaction }) {
           <ActivityIndicator aria-label={t('wallet.statuses.pending')} color={colors.action} />
         )}
       </View>
-      <ListCard>
-        <ReceiptRow label={t('wallet.topup.provider')} value={provider} />
-        <ReceiptRow label={t('wallet.receipt.time')} value={formatDateTime(createdAt)} />
-        {!!providerRef && <ReceiptRow label={t('wallet.receipt.reference')} value={providerRef} />}
-        <ReceiptRow label={t('wallet.receipt.balance')} value={formatMoney(balance)} />
-      </ListCard>
+      <Card>
+        <DetailRow label={t('wallet.topup.provider')} value={provider} />
+        <DetailRow label={t('wallet.receipt.time')} value={formatDateTime(createdAt)} />
+        {!!providerRef && <DetailRow label={t('wallet.receipt.reference')} value={providerRef} />}
+        <DetailRow label={t('wallet.receipt.balance')} value={formatMoney(balance)} />
+      </Card>
     </>
-  );
-}
-
-function ReceiptRow({ label, value }: { label: string; value: string }) {
-  return (
-    <Row spread wrap style={styles.row}>
-      <Text variant="secondary" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="secondaryBold" selectable>
-        {value}
-      </Text>
-    </Row>
   );
 }
 
@@ -80,5 +66,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
   },
-  row: { paddingVertical: spacing.md },
 });

@@ -16,7 +16,7 @@ export function useTopupForm(config: Config, onCreated: (transactionId: string) 
   const user = useUser();
   const draft = useTopupDraftStore((store) => store.draft);
   const mutation = useCreateTopupMutation();
-  const getSubmissionId = useSubmissionId();
+  const { getSubmissionId } = useSubmissionId();
   const form = useForm({
     resolver: zodResolver(createTopupSchema(config)),
     defaultValues: draft ?? {

@@ -6,7 +6,6 @@ import { z } from 'zod';
 import { setServerError } from '../../api/errorMessage';
 import { useUpdateMeMutation } from '../../api/me';
 import { RoleOptions } from '../../components/auth/RoleOptions';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
 import { FieldError } from '../../components/FieldError';
@@ -37,7 +36,6 @@ export function RoleChoiceScreen() {
     resolver: zodResolver(formSchema),
     defaultValues: { activeRole: 'passenger' as const, name: user.name, isDeclared: false },
   });
-  const serverError = form.formState.errors.root?.server?.message;
 
   const submit = form.handleSubmit(({ activeRole, name }) => {
     setOnboardingRequested(activeRole === 'captain');
@@ -78,7 +76,7 @@ export function RoleChoiceScreen() {
             )}
           />
           <FieldError message={form.formState.errors.isDeclared?.message} />
-          {!!serverError && <Banner tone="failed" message={serverError} />}
+          <FieldError message={form.formState.errors.root?.server?.message} />
           <Button label={t('common.continue')} pending={updateMe.isPending} onPress={submit} />
         </>
       }

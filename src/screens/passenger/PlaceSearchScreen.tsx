@@ -19,7 +19,7 @@ import { useBookingDraftStore } from '../../store/bookingDraftStore';
 import { spacing } from '../../themes';
 
 const SEARCH_DELAY_MS = 250;
-const MAXIMUM_SEARCH_LENGTH = 100;
+const MAX_SEARCH_LENGTH = 100;
 
 export function PlaceSearchScreen({ navigation, route: { params } }: ScreenProps<'PlaceSearch'>) {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ export function PlaceSearchScreen({ navigation, route: { params } }: ScreenProps
           placeholder={t('places.search.placeholder')}
           value={text}
           onChangeText={setText}
-          maxLength={MAXIMUM_SEARCH_LENGTH}
+          maxLength={MAX_SEARCH_LENGTH}
           autoFocus
           autoCorrect={false}
           returnKeyType="search"

@@ -14,6 +14,7 @@ import {
 import { PeriodField } from '../../components/bonuses/PeriodField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
 import { FormTextField } from '../../components/FormTextField';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
@@ -31,7 +32,6 @@ export function BonusFormScreen({ route }: ScreenProps<'BonusForm'>) {
   });
   const { control, formState } = form;
   const closeScreen = useDiscardGuard(formState.isDirty);
-  const serverMessage = formState.errors.root?.server?.message;
 
   const submit = form.handleSubmit((rule) =>
     mutation.mutate(rule, {
@@ -46,7 +46,7 @@ export function BonusFormScreen({ route }: ScreenProps<'BonusForm'>) {
       banner={<OfflineBanner fullWidth />}
       footer={
         <>
-          {!!serverMessage && <Banner tone="failed" message={serverMessage} />}
+          <FieldError message={formState.errors.root?.server?.message} />
           <Button label={t('bonuses.form.save')} pending={mutation.isPending} onPress={submit} />
         </>
       }
@@ -64,7 +64,7 @@ export function BonusFormScreen({ route }: ScreenProps<'BonusForm'>) {
           control={control}
           name="targetTrips"
           label={t('bonuses.form.target')}
-          keyboardType="number-pad"
+          inputMode="numeric"
           figures
         />
         <FormTextField
@@ -72,7 +72,7 @@ export function BonusFormScreen({ route }: ScreenProps<'BonusForm'>) {
           name="reward"
           label={t('bonuses.form.reward')}
           prefix="Rs"
-          keyboardType="number-pad"
+          inputMode="numeric"
           figures
         />
       </Card>

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useMarkReportReadMutation, useReportThreadQuery } from '../../api/reports';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { Pill } from '../../components/Pill';
 import { QueryPlaceholder } from '../../components/QueryView';
 import { ReplyComposer } from '../../components/reports/ReplyComposer';
 import { ReportConversation } from '../../components/reports/ReportConversation';
-import { getReportTitle, STATUS_TONES } from '../../components/reports/reportLabels';
+import { getReportTitle } from '../../components/reports/reportLabels';
+import { ReportStatusPill } from '../../components/reports/ReportStatusPill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useSupportActions } from '../../hooks/useSupportActions';
@@ -47,7 +47,7 @@ export function ReportThreadScreen({ route }: ScreenProps<'ReportThread'>) {
       subtitle={t('reports.thread.reference', { reference })}
       trailing={
         <Row>
-          <Pill tone={STATUS_TONES[status]} label={t(`reports.statuses.${status}`)} />
+          <ReportStatusPill status={status} />
           <IconButton
             icon={MessageCircle}
             label={t('reports.thread.whatsapp')}
