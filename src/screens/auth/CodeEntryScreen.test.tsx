@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { skipTime } from '../../../test/clock';
 import { fakeApi } from '../../../test/fakeApi';
@@ -41,7 +41,8 @@ it.each(['123456', '۱۲۳ ۴۵۶', 'Valid for 10 minutes. Your Saheli code is 1
   async (input) => {
     await openCodeEntry();
 
-    await fillField(CODE_LABEL, input);
+    // `fillField` would blur the input, which the sign-in has unmounted by then.
+    fireEvent.changeText(getCodeInput(), input);
 
     expect(await screen.findByRole('heading', { name: 'Welcome to Saheli' })).toBeOnTheScreen();
     expect(fakeApi.getRequests('post', '/auth/sessions')[0].body).toEqual({
