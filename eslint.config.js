@@ -1,6 +1,23 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
+const UI_DIRECTORIES = ['src/components', 'src/hooks', 'src/navigation', 'src/screens'];
+const BASE_DIRECTORIES = [
+  'src/config',
+  'src/services',
+  'src/themes',
+  'src/translations',
+  'src/utils',
+];
+
+/** The import direction of docs/architecture.md: a `target` may not import `from`. */
+const LAYER_ZONES = [
+  { target: ['src/components', 'src/hooks'], from: 'src/screens' },
+  { target: ['src/api', 'src/realtime', 'src/store', ...BASE_DIRECTORIES], from: UI_DIRECTORIES },
+  { target: BASE_DIRECTORIES, from: ['src/realtime', 'src/store'] },
+  { target: BASE_DIRECTORIES, from: 'src/api', except: ['./types.ts'] },
+];
+
 module.exports = defineConfig([
   globalIgnores([
     '**/*.gen.ts',
@@ -41,5 +58,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.test.*'],
+    rules: { 'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }] },
   },
 ]);

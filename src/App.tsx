@@ -19,7 +19,7 @@ import { SignedInRoot } from './navigation/SignedInRoot';
 import type { PlatformAdapters } from './services/adapters';
 import { PlatformContext } from './services/PlatformContext';
 import { useIsSignedIn } from './store/sessionStore';
-import { colors, fontAssets } from './themes';
+import { colors, fontSources } from './themes';
 
 type AppProps = { adapters: PlatformAdapters; apiUrl: string };
 
@@ -37,7 +37,7 @@ export function App(props: AppProps) {
 
 /** Keeps the splash screen up until the fonts, the stores and the session have loaded. */
 export function AppProviders({ adapters, apiUrl, children }: AppProps & { children: ReactNode }) {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
   const isStarted = useStartup(adapters, apiUrl);
   useInitialLayoutDirection(adapters.device, isStarted);
   const isReady = isStarted && (areFontsLoaded || fontError !== null);

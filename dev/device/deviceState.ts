@@ -31,7 +31,7 @@ export type DeviceState = {
   notifications: LocalNotification[];
 };
 
-export type DeviceControls = {
+type DeviceControls = {
   getState: () => DeviceState;
   setState: (changes: Partial<DeviceState>) => void;
   tapNotification: (data: NotificationData) => void;

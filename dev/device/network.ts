@@ -2,7 +2,7 @@ import type { NetworkAdapter } from '../../src/services/adapters';
 import { apiUrl } from '../apiUrl';
 import { subscribeToDevice, useDeviceStore } from './deviceStore';
 
-export type RequestListener = (url: string, body: unknown) => void;
+type RequestListener = (url: string, body: unknown) => void;
 
 const successListeners = new Set<RequestListener>();
 

@@ -1,7 +1,7 @@
 import type { PermissionAdapter } from '../../src/services/adapters';
 import { useDeviceStore } from './deviceStore';
 
-export type PermissionKey = 'locationPermission' | 'cameraPermission' | 'notificationPermission';
+type PermissionKey = 'locationPermission' | 'cameraPermission' | 'notificationPermission';
 
 /** A request grants an undetermined permission and leaves a denied or blocked one unchanged. */
 export function createPermission(key: PermissionKey): PermissionAdapter {

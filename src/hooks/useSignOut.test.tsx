@@ -1,9 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildSavedPlace } from '../../test/booking';
 import { fakeApi } from '../../test/fakeApi';
 import { buildCaptainState } from '../../test/fixtures';
 import { renderWithProviders } from '../../test/renderApp';
 import { pressButton } from '../../test/userActions';
+import { queryClient } from '../api/queryClient';
+import { queryKeys } from '../api/queryKeys';
 import { Button } from '../components/Button';
 import { enqueueOutboxItem } from '../realtime/outbox';
 import { useOutboxStore } from '../store/outboxStore';
@@ -41,6 +44,15 @@ it('erases the outbox even when the server is unreachable', async () => {
   await confirmSignOut();
 
   expect(useOutboxStore.getState().items).toEqual([]);
+});
+
+it('erases cached responses, which the next user of the phone must not see', async () => {
+  await openDialog();
+  queryClient.setQueryData(queryKeys.savedPlaces, [buildSavedPlace()]);
+
+  await confirmSignOut();
+
+  expect(queryClient.getQueryData(queryKeys.savedPlaces)).toBeUndefined();
 });
 
 it('warns that unsent items will be lost', async () => {

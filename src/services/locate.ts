@@ -2,7 +2,7 @@ import type { LocationAdapter, LocationFix, PermissionStatus } from './adapters'
 
 export const FIX_TIMEOUT_MS = 10_000;
 
-export type LocateFailure = 'denied' | 'disabled' | 'noFix';
+type LocateFailure = 'denied' | 'disabled' | 'noFix';
 
 export type LocateResult = { status: 'found'; fix: LocationFix } | { status: LocateFailure };
 

@@ -1,7 +1,7 @@
 import type { Schemas } from '../api/types';
 import { createUserStore } from './createStore';
 
-export type TopupDraft = {
+type TopupDraft = {
   amount: string;
   provider: Schemas['WalletProvider'];
   phone: string;

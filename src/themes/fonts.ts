@@ -6,7 +6,7 @@ import { NotoNaskhArabic_500Medium } from '@expo-google-fonts/noto-naskh-arabic/
 import { NotoNaskhArabic_700Bold } from '@expo-google-fonts/noto-naskh-arabic/700Bold';
 
 /** The argument of `useFonts`. Android selects a weight by family name, so each is a family. */
-export const fontAssets = {
+export const fontSources = {
   JetBrainsMono_700Bold,
   Manrope_500Medium,
   Manrope_700Bold,
@@ -22,4 +22,4 @@ export const fonts = {
   mono: 'JetBrainsMono_700Bold',
   urduMedium: 'NotoNaskhArabic_500Medium',
   urduBold: 'NotoNaskhArabic_700Bold',
-} as const satisfies Record<string, keyof typeof fontAssets>;
+} as const satisfies Record<string, keyof typeof fontSources>;

@@ -2,7 +2,7 @@ import type { Schemas } from '../api/types';
 import type { Coordinates } from '../services/mapAdapter';
 import { i18n } from '../translations';
 
-export type PlaceNames = Pick<Schemas['Place'], 'name' | 'nameUr' | 'address' | 'addressUr'>;
+type PlaceNames = Pick<Schemas['Place'], 'name' | 'nameUr' | 'address' | 'addressUr'>;
 
 export type NamedPoint = Coordinates & PlaceNames;
 

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Coordinates } from '../../services/mapAdapter';
 import { interpolateHeading, interpolatePoint } from '../../utils/geo';
 
-export type Pose = Coordinates & { heading: number };
+type Pose = Coordinates & { heading: number };
 
 export const GLIDE_DURATION_MS = 1_200;
 /** 25 frames a second looks smooth at this speed and spares a slow phone. */

@@ -148,3 +148,15 @@ it('becomes read-only when the trip ends', async () => {
   expect(await screen.findByText('This trip has ended, so the chat is closed.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 });
+
+it('mounts only the newest messages of 1,000', async () => {
+  serverMessages = Array.from({ length: 1000 }, (_, index) =>
+    buildMessage({ id: `message-${index}`, body: `Line ${index}`, readAt: buildTimestamp() }),
+  );
+  await renderPassengerTrip();
+
+  await pressButton('Chat');
+
+  expect(await screen.findByText('Line 0')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Line/).length).toBeLessThan(30);
+});
