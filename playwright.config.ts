@@ -9,6 +9,8 @@ export default defineConfig<AppOptions>({
   outputDir: 'build/test-results',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
+  // Each worker runs a server and up to two phones, which is enough for one or two cores.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,

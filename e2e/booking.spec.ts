@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from './support/apiClient';
 import { dragMap, searchDestination } from './support/booking';
+import { pressButton } from './support/controls';
 import { expect, test, TEST_LOGINS } from './support/fixtures';
+import { loseResponses } from './support/network';
 import { createRequest, DROPOFF, PICKUP, sendOffer } from './support/rides';
 
 test('acceptance check 4: a 10 km, 20-minute car route costs Rs 460', async ({
@@ -14,7 +16,7 @@ test('acceptance check 4: a 10 km, 20-minute car route costs Rs 460', async ({
   const { page } = await openApp({ phone: TEST_LOGINS.passenger });
   await expect(page.getByText(/^Pickup · .*F-8/)).toBeVisible();
 
-  await page.getByRole('button', { name: 'Campus' }).click();
+  await pressButton(page, 'Campus');
 
   await expect(page.getByText('10 km · 20 min')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Car, Rs 460' })).toBeChecked();
@@ -30,13 +32,15 @@ test('acceptance check 7: an unanswered offer disappears after 30 seconds', asyn
   const captain = await openApi(TEST_LOGINS.captain);
   const { page } = await openApp({ phone: TEST_LOGINS.passenger });
   await expect(page.getByText('Waiting for offers')).toBeVisible();
-  await sendOffer(captain, request);
+  const offer = await sendOffer(captain, request);
   const acceptButton = page.getByRole('button', { name: /^Accept Rs 500/ });
   await expect(acceptButton).toBeVisible();
 
   await server.advanceClock(30);
 
-  await expect.poll(() => server.queryDatabase('SELECT status FROM offers')).toContain('expired');
+  await expect
+    .poll(() => server.queryDatabase(`SELECT status FROM offers WHERE id = '${offer.id}'`))
+    .toBe('expired');
   await expect(acceptButton).toBeHidden();
   await expect(page.getByText('Waiting for offers')).toBeVisible();
 });
@@ -48,9 +52,9 @@ test('books from a dragged pickup to a searched place', async ({ openApp, openAp
   await dragMap(page, 0, 120);
   await expect(page.getByText(/^Pickup · .*F-8 Markaz/)).toBeHidden();
   await searchDestination(page, t, 'faisal mosqe');
-  await page.getByRole('button', { name: /^Faisal Mosque/ }).click();
-  await page.getByRole('button', { name: 'Confirm drop-off' }).click();
-  await page.getByRole('button', { name: /^Book for/ }).click();
+  await pressButton(page, /^Faisal Mosque/);
+  await pressButton(page, 'Confirm drop-off');
+  await pressButton(page, /^Book for/);
 
   await expect(page.getByText('Finding a captain')).toBeVisible();
   const api = await openApi(TEST_LOGINS.passenger);
@@ -65,7 +69,7 @@ test('rebooks an expired request at a higher fare', async ({ openApp, openApi, s
   await expect(page.getByText('Finding a captain')).toBeVisible();
 
   await server.advanceClock(180);
-  await page.getByRole('button', { name: 'Book again for Rs 550' }).click();
+  await pressButton(page, 'Book again for Rs 550');
 
   await expect(page.getByText('your offer Rs 550')).toBeVisible();
 });
@@ -74,14 +78,11 @@ test('reaches the trip when the accept response is lost', async ({ openApp, open
   const request = await createRequest(await openApi(TEST_LOGINS.passenger));
   const captain = await openApi(TEST_LOGINS.captain);
   const { page } = await openApp({ phone: TEST_LOGINS.passenger });
-  await page.route('**/accept', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+  await loseResponses(page, '**/accept', 1);
   await expect(page.getByText('Waiting for offers')).toBeVisible();
   const offer = await sendOffer(captain, request);
 
-  await page.getByRole('button', { name: /^Accept Rs 500/ }).click();
+  await pressButton(page, /^Accept Rs 500/);
 
   await expect(page.getByText(offer.captain.vehicle.plate)).toBeVisible();
   const { trip } = await captain.get<Schemas['State']>('/me/state');

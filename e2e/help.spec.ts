@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls';
 import { expect, test, TEST_LOGINS } from './support/fixtures';
 import { answerReport, createReport } from './support/reports';
 
@@ -8,8 +9,8 @@ test('the helpline and WhatsApp open on a first launch with the server down', as
   await server.stop();
   const app = await openApp();
 
-  await app.page.getByRole('button', { name: 'Call helpline' }).click();
-  await app.page.getByRole('button', { name: 'Message us' }).click();
+  await pressButton(app.page, 'Call helpline');
+  await pressButton(app.page, 'Message us');
 
   await expect
     .poll(async () => (await app.getDevice()).links)
@@ -30,6 +31,6 @@ test('the badge of a reply from support clears once she reads it', async ({ open
   await expect(page.getByRole('tab', { name: 'Help, 1 unread' })).toBeVisible();
   await app.tapNotification({ kind: 'report_reply', reportId: report.id });
   await expect(page.getByText('We found it.')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Help', exact: true })).toBeVisible();
 });

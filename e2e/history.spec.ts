@@ -1,4 +1,5 @@
 import type { Schemas } from './support/apiClient';
+import { openTab, pressButton } from './support/controls';
 import { expect, test, TEST_LOGINS } from './support/fixtures';
 import { createTrip, registerPassenger } from './support/rides';
 import { NEW_PHONE } from './support/signIn';
@@ -10,10 +11,10 @@ test('acceptance check 3: a new passenger sees an empty My Rides with "Book a ri
   await registerPassenger(await openApi(NEW_PHONE));
   const { page } = await openApp({ phone: NEW_PHONE });
 
-  await page.getByRole('tab', { name: 'My Rides' }).click();
+  await openTab(page, 'My Rides');
 
   await expect(page.getByRole('heading', { name: 'No rides yet' })).toBeVisible();
-  await page.getByRole('button', { name: 'Book a ride' }).click();
+  await pressButton(page, 'Book a ride');
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });
 
@@ -26,12 +27,12 @@ test('acceptance check 11: a report from Trip detail is open in the reviewer que
   await passengerApi.post(`/trips/${trip.id}/rating`, { stars: 4 });
   const { page } = await openApp({ phone: NEW_PHONE });
 
-  await page.getByRole('tab', { name: 'My Rides' }).click();
-  await page.getByRole('button', { name: /Completed.*NUST/ }).click();
-  await page.getByRole('button', { name: 'Report a problem' }).click();
+  await openTab(page, 'My Rides');
+  await pressButton(page, /Completed.*NUST/);
+  await pressButton(page, 'Report a problem');
   await page.getByRole('radio', { name: 'Lost item' }).click();
   await page.getByRole('textbox', { name: 'What happened?' }).fill('My umbrella is in the car.');
-  await page.getByRole('button', { name: 'Send report' }).click();
+  await pressButton(page, 'Send report');
 
   const reference = await page.getByText(/^R-\d+$/).innerText();
   const reviewer = await openApp({ phone: TEST_LOGINS.reviewer });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { fillProfileStep, fillVehicleStep, openTab, pressButton } from './support/application';
+import { fillProfileStep, fillVehicleStep } from './support/application';
+import { openTab, pressButton } from './support/controls';
 import { expect, test, TEST_LOGINS } from './support/fixtures';
 import { NEW_PHONE } from './support/signIn';
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openTab, pressButton } from './support/controls';
 import { expect, test, TEST_LOGINS } from './support/fixtures';
 import { createReport } from './support/reports';
 import { createTrip, registerPassenger } from './support/rides';
@@ -23,16 +24,16 @@ test('a report is filed, taken, answered, closed and reopened, live on both side
   const { page: author } = await openApp({ phone: NEW_PHONE });
   await expect(reviewer.getByRole('heading', { name: 'Reports' })).toBeVisible();
 
-  await author.getByRole('tab', { name: 'Help' }).click();
-  await author.getByRole('button', { name: 'Report a problem' }).click();
+  await openTab(author, 'Help');
+  await pressButton(author, 'Report a problem');
   await author.getByRole('radio', { name: 'Lost item' }).click();
   await author.getByRole('textbox', { name: 'What happened?' }).fill('I lost a red umbrella.');
-  await author.getByRole('button', { name: 'Send report' }).click();
-  await author.getByRole('button', { name: 'View report' }).click();
+  await pressButton(author, 'Send report');
+  await pressButton(author, 'View report');
   await expect(author.getByRole('progressbar', { name: 'Step 1 of 3' })).toBeVisible();
 
-  await reviewer.getByRole('button', { name: 'I lost a red umbrella.' }).click();
-  await reviewer.getByRole('button', { name: 'Take report' }).click();
+  await pressButton(reviewer, 'I lost a red umbrella.');
+  await pressButton(reviewer, 'Take report');
   await expect(author.getByRole('progressbar', { name: 'Step 2 of 3' })).toBeVisible();
 
   await sendReply(reviewer, /^Reply to/, 'Where did you sit?');
@@ -62,16 +63,16 @@ test('an SOS raised offline appears first in the queue once the phone reconnects
   const passenger = await openApp({ phone: NEW_PHONE });
   await expect(reviewer.page.getByText('An older safety report.')).toBeVisible();
 
-  await passenger.page.getByRole('button', { name: 'SOS' }).click();
+  await pressButton(passenger.page, 'SOS');
   await passenger.setDevice({ isConnected: false });
-  await passenger.page.getByRole('button', { name: 'Alert Saheli' }).click();
+  await pressButton(passenger.page, 'Alert Saheli');
   await expect(passenger.page.getByText('Not sent yet')).toBeVisible();
   await passenger.setDevice({ isConnected: true });
 
   await expect(passenger.page.getByText('Saheli has your alert')).toBeVisible();
   const firstCard = reviewer.page.getByRole('button', { name: /R-\d+/ }).first();
   await expect(firstCard).toContainText(/SOS from .*Urgent.*near F-8/);
-  await reviewer.page.getByRole('button', { name: 'Call her' }).click();
+  await pressButton(reviewer.page, 'Call her');
   await expect
     .poll(async () => (await reviewer.getDevice()).links)
     .toEqual([{ type: 'phone', value: NEW_PHONE }]);

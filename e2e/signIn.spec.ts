@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getCodeInput, getWrongCode, NEW_PHONE, requestCode } from './support/signIn';
 
@@ -46,7 +47,7 @@ test('the language chosen before sign-in is right-to-left and survives a restart
   const app = await openApp();
   const sendButton = app.page.getByRole('button', { name: 'کوڈ بھیجیں' });
 
-  await app.page.getByRole('button', { name: 'Switch to Urdu' }).click();
+  await pressButton(app.page, 'Switch to Urdu');
   await expect(sendButton).toHaveCSS('direction', 'rtl');
   await app.restart();
 

@@ -1,9 +1,21 @@
+import type { Page } from '@playwright/test';
+
+import { openTab, pressButton } from './support/controls';
 import { expect, test, TEST_LOGINS } from './support/fixtures';
 import { getCodeInput, NEW_PHONE, requestCode } from './support/signIn';
 
 test.use({ hasSimulator: true });
 
-const SIMULATED_STAGE_TIMEOUT = { timeout: 90_000 };
+/** The duration of the simulator's longest stage. */
+const STAGE_DURATION_S = 30;
+
+/** Several simulated users answer. */
+function acceptFirstCard(page: Page) {
+  return page
+    .getByRole('button', { name: /^Accept Rs/ })
+    .first()
+    .click();
+}
 
 test('a new passenger signs in, rides with a simulated captain and rates her', async ({
   openApp,
@@ -11,7 +23,6 @@ test('a new passenger signs in, rides with a simulated captain and rates her', a
   t,
 }) => {
   const { page } = await openApp();
-  const clickButton = (name: string | RegExp) => page.getByRole('button', { name }).first().click();
 
   await requestCode(page, t);
   await expect(page.getByRole('status', { name: 'Incoming text' })).toBeVisible();
@@ -19,37 +30,45 @@ test('a new passenger signs in, rides with a simulated captain and rates her', a
   await page.getByRole('radio', { name: /Passenger/ }).click();
   await page.getByRole('textbox').fill('Sadia Noor');
   await page.getByRole('checkbox').click();
-  await clickButton('Continue');
+  await pressButton(page, 'Continue');
 
-  await clickButton('Where to?');
+  await pressButton(page, 'Where to?');
   await page.getByLabel('Search for a place').fill('islamabad airport');
-  await clickButton(/International Airport/);
-  await clickButton(/^Book for/);
-  await clickButton(/^Accept Rs/);
+  await page
+    .getByRole('button', { name: /International Airport/ })
+    .first()
+    .click();
+  await pressButton(page, /^Book for/);
+  await acceptFirstCard(page);
 
-  await expect(page.getByRole('heading', { name: /is on her way/ })).toBeVisible();
-  await expect(page.getByRole('heading', { name: /has arrived/ })).toBeVisible(
-    SIMULATED_STAGE_TIMEOUT,
-  );
-  await page.getByRole('radio', { name: '5 stars' }).click(SIMULATED_STAGE_TIMEOUT);
-  await clickButton('Send rating');
+  await expect(page.getByRole('button', { name: 'Share trip' })).toBeVisible();
+  await expect
+    .poll(
+      async () => {
+        await server.advanceClock(STAGE_DURATION_S);
+        return server.queryDatabase('SELECT count(*) FROM trips WHERE ended_at IS NULL');
+      },
+      { intervals: [1000] },
+    )
+    .toBe('0');
+  await page.getByRole('radio', { name: '5 stars' }).click();
+  await pressButton(page, 'Send rating');
 
   await expect(page.getByRole('button', { name: 'Where to?' })).toBeVisible();
 });
 
 test('a captain drives a simulated passenger and is charged commission', async ({ openApp }) => {
   const { page } = await openApp({ phone: TEST_LOGINS.captain });
-  const clickButton = (name: string | RegExp) => page.getByRole('button', { name }).first().click();
 
-  await clickButton('Go online');
-  await clickButton(/^Accept Rs/);
-  await clickButton('I have arrived');
-  await clickButton('Start trip');
-  await clickButton('Yes, start');
-  await clickButton('Complete trip');
-  await clickButton('I have the cash');
-  await clickButton('Done');
-  await page.getByRole('tab', { name: 'Wallet' }).click();
+  await pressButton(page, 'Go online');
+  await acceptFirstCard(page);
+  await pressButton(page, 'I have arrived');
+  await pressButton(page, 'Start trip');
+  await pressButton(page, 'Yes, start');
+  await pressButton(page, 'Complete trip');
+  await pressButton(page, 'I have the cash');
+  await pressButton(page, 'Done');
+  await openTab(page, 'Wallet');
 
   await expect(page.getByText('Commission', { exact: true })).toBeVisible();
 });

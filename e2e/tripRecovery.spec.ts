@@ -1,5 +1,7 @@
+import { pressButton } from './support/controls';
 import type { DevServer } from './support/devServer';
 import { expect } from './support/fixtures';
+import { loseResponses } from './support/network';
 import type { PreviewApp } from './support/previewApp';
 import { proxySocket, test } from './support/trips';
 
@@ -33,26 +35,21 @@ test('acceptance check 9: an offline message is pending, then delivered', async 
   await passenger.setDevice({ isConnected: true });
   await expect(passenger.page.getByRole('img', { name: 'Delivered' })).toBeVisible();
 
-  await captain.page.getByRole('button', { name: 'Chat, 1 unread' }).click();
+  await pressButton(captain.page, 'Chat, 1 unread');
   await expect(captain.page.getByText('Wearing a blue dupatta')).toBeVisible();
   await expect(passenger.page.getByRole('img', { name: 'Read' })).toBeVisible();
 });
 
 test('a message that is sent three times appears once', async ({ openTrip, press, server }) => {
   const { trip, passenger, captain } = await openTrip(WITHOUT_MAP);
-  let postCount = 0;
-  await passenger.page.route('**/messages', async (route) => {
-    const response = await route.fetch();
-    const isLost = route.request().method() === 'POST' && ++postCount < 3;
-    await (isLost ? route.abort() : route.fulfill({ response }));
-  });
+  const getPostCount = await loseResponses(passenger.page, '**/messages', 2);
   await press(captain, 'chat.open');
   await press(passenger, 'chat.open');
 
   await passenger.page.getByRole('textbox', { name: 'Message' }).fill('Gate 2');
   await press(passenger, 'common.send');
 
-  await expect.poll(() => postCount).toBe(3);
+  await expect.poll(getPostCount).toBe(3);
   await expect(passenger.page.getByRole('img', { name: 'Read' })).toBeVisible();
   await expect(passenger.page.getByText('Gate 2')).toHaveCount(1);
   await expect(captain.page.getByText('Gate 2')).toHaveCount(1);

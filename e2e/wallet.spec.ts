@@ -1,3 +1,4 @@
+import { openTab, pressButton } from './support/controls';
 import { expect, test, TEST_LOGINS } from './support/fixtures';
 import { createTrip } from './support/rides';
 import { createBonus, FAILING_AMOUNT, submitTopup } from './support/wallet';
@@ -8,13 +9,13 @@ test('acceptance check 10: a failed top-up leaves a failed entry and the same ba
   t,
 }) => {
   const { page } = await openApp({ phone: TEST_LOGINS.captain });
-  await page.getByRole('tab', { name: 'Wallet' }).click();
+  await openTab(page, 'Wallet');
   await page.getByRole('button', { name: 'Top up', exact: true }).click();
 
   await submitTopup(page, t, FAILING_AMOUNT);
 
   await expect(page.getByRole('heading', { name: 'Not enough balance' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /JazzCash top-up.*Rs 513.*Failed/ })).toBeVisible();
   await expect(page.getByText(/^Rs\s1,500$/).last()).toBeVisible();
   const captain = await openApi(TEST_LOGINS.captain);
@@ -29,16 +30,16 @@ test('a lowered bonus target pays the captain while she watches', async ({ openA
     'completed',
   );
   const captain = await openApp({ phone: TEST_LOGINS.secondCaptain });
-  await captain.page.getByRole('tab', { name: 'Performance' }).click();
+  await openTab(captain.page, 'Performance');
   await expect(captain.page.getByText('2 more trips to go')).toBeVisible();
 
   const reviewer = await openApp({ phone: TEST_LOGINS.reviewer });
-  await reviewer.page.getByRole('tab', { name: 'Bonuses' }).click();
-  await reviewer.page.getByRole('button', { name: /Eid bonus/ }).click();
+  await openTab(reviewer.page, 'Bonuses');
+  await pressButton(reviewer.page, /Eid bonus/);
   await reviewer.page.getByRole('textbox', { name: 'Trips to complete' }).fill('1');
-  await reviewer.page.getByRole('button', { name: 'Save bonus' }).click();
+  await pressButton(reviewer.page, 'Save bonus');
 
   await expect(captain.page.getByText('Paid to your wallet')).toBeVisible();
-  await captain.page.getByRole('tab', { name: 'Wallet' }).click();
+  await openTab(captain.page, 'Wallet');
   await expect(captain.page.getByText(/^Rs\s2,450$/).last()).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { openTab, pressButton } from '../support/application';
+import { openTab, pressButton } from '../support/controls';
 import { expect, test, TEST_LOGINS } from '../support/fixtures';
 
 test('passenger profile', async ({ openApp, t, capture }) => {

@@ -1,4 +1,5 @@
-import { openTab, pressButton, resubmitApplication } from '../support/application';
+import { resubmitApplication } from '../support/application';
+import { openTab, pressButton } from '../support/controls';
 import { expect, test, TEST_LOGINS } from '../support/fixtures';
 import { createTrip } from '../support/rides';
 

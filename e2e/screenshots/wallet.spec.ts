@@ -2,26 +2,27 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { openTab } from '../support/controls';
 import { expect, test, TEST_LOGINS } from '../support/fixtures';
 import { createTrip } from '../support/rides';
 import { createBonus, FAILING_AMOUNT, submitTopup } from '../support/wallet';
 
-const pressTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
+const pressLastButton = (page: Page, name: string) =>
+  page.getByRole('button', { name }).last().click();
 const waitForText = (page: Page, text: string) => expect(page.getByText(text).last()).toBeVisible();
 
 test('top-up', async ({ openApp, t, capture }) => {
   const app = await openApp({ phone: TEST_LOGINS.lowBalanceCaptain });
   const { page } = app;
-  await pressTab(page, t('shell.tabs.Wallet'));
+  await openTab(page, t('shell.tabs.Wallet'));
   await waitForText(page, '+150');
   await capture(app, 'wallet-low-balance');
 
-  await pressButton(page, t('wallet.topUp'));
+  await pressLastButton(page, t('wallet.topUp'));
   await waitForText(page, t('wallet.topup.cnicHint'));
   await capture(app, 'topup-form');
   await page.getByRole('textbox', { name: t('wallet.topup.amount') }).fill('50');
-  await pressButton(page, 'Rs 50');
+  await pressLastButton(page, 'Rs 50');
   await waitForText(page, t('wallet.topup.cnicInvalid'));
   await capture(app, 'topup-form-errors');
 
@@ -31,7 +32,7 @@ test('top-up', async ({ openApp, t, capture }) => {
   await waitForText(page, t('wallet.receipt.report'));
   await capture(app, 'topup-failed');
 
-  await pressButton(page, t('common.retry'));
+  await pressLastButton(page, t('common.retry'));
   await app.setDevice({ isConnected: false });
   await waitForText(page, t('wallet.topup.offline'));
   await capture(app, 'topup-offline');
@@ -59,7 +60,7 @@ test('ledger and performance', async ({ openApp, openApi, server, t, capture }) 
   const app = await openApp({ phone: TEST_LOGINS.captain });
   const { page } = app;
 
-  await pressTab(page, t('shell.tabs.Wallet'));
+  await openTab(page, t('shell.tabs.Wallet'));
   await captain.post('/wallet/topups', {
     id: randomUUID(),
     amount: FAILING_AMOUNT,
@@ -69,7 +70,7 @@ test('ledger and performance', async ({ openApp, openApi, server, t, capture }) 
   await waitForText(page, t('wallet.statuses.failed'));
   await capture(app, 'wallet');
 
-  await pressTab(page, t('shell.tabs.Performance'));
+  await openTab(page, t('shell.tabs.Performance'));
   await waitForText(page, '8/10');
   await capture(app, 'performance');
   await page.getByText(t('performance.figures.completion.explanation')).scrollIntoViewIfNeeded();
@@ -82,11 +83,11 @@ test('empty ledger and performance', async ({ openApp, server, t, capture }) => 
   );
   const app = await openApp({ phone: TEST_LOGINS.secondCaptain });
   const { page } = app;
-  await pressTab(page, t('shell.tabs.Wallet'));
+  await openTab(page, t('shell.tabs.Wallet'));
   await waitForText(page, t('wallet.empty.title'));
   await capture(app, 'wallet-empty');
 
-  await pressTab(page, t('shell.tabs.Performance'));
+  await openTab(page, t('shell.tabs.Performance'));
   await waitForText(page, t('performance.noTrips'));
   await capture(app, 'performance-empty');
 });
@@ -95,15 +96,15 @@ test('bonus rules', async ({ openApp, openApi, server, t, capture }) => {
   await server.queryDatabase('DELETE FROM bonuses');
   const app = await openApp({ phone: TEST_LOGINS.reviewer });
   const { page } = app;
-  await pressTab(page, t('shell.tabs.Bonuses'));
+  await openTab(page, t('shell.tabs.Bonuses'));
   await waitForText(page, t('bonuses.empty.title'));
   await capture(app, 'bonuses-empty');
 
-  await pressButton(page, t('bonuses.create'));
-  await pressButton(page, t('bonuses.form.save'));
+  await pressLastButton(page, t('bonuses.create'));
+  await pressLastButton(page, t('bonuses.form.save'));
   await waitForText(page, t('bonuses.form.titleBlank'));
   await capture(app, 'bonus-form-errors');
-  await pressButton(page, t('common.back'));
+  await pressLastButton(page, t('common.back'));
 
   const reviewer = await openApi(TEST_LOGINS.reviewer);
   await createBonus(reviewer, {
@@ -115,7 +116,7 @@ test('bonus rules', async ({ openApp, openApi, server, t, capture }) => {
   await waitForText(page, 'Weekly bonus');
   await capture(app, 'bonuses');
 
-  await pressButton(page, 'Weekly bonus');
+  await pressLastButton(page, 'Weekly bonus');
   await page.getByText(t('bonuses.form.lastDay')).scrollIntoViewIfNeeded();
   await capture(app, 'bonus-form');
 });

@@ -27,6 +27,7 @@ export function createApiClient(baseURL: string, token: string) {
   }
 
   return {
+    baseURL,
     get: createMethod('GET'),
     post: createMethod('POST'),
     put: createMethod('PUT'),

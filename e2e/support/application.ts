@@ -3,14 +3,6 @@ import type { TFunction } from 'i18next';
 
 import type { ApiClient, Schemas } from './apiClient';
 
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
-
-export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
-
 async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
   for (const [name, value] of Object.entries(valuesByLabel)) {
     await page.getByRole('textbox', { name, exact: true }).fill(value);

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { pressButton } from './controls';
+
 /** Opens the destination search from the home screen and types `text`. */
 export async function searchDestination(page: Page, t: TFunction, text: string) {
-  await page.getByRole('button', { name: t('places.titles.dropoff') }).click();
+  await pressButton(page, t('places.titles.dropoff'));
   await page.getByRole('textbox', { name: t('places.search.label') }).fill(text);
 }
 
