@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const expoPreset = require('jest-expo/jest-preset');
 
 const [untransformedPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
@@ -15,6 +17,8 @@ module.exports = {
     untransformedPackages.replace('(?!(', '(?!(@gorhom|lucide-react-native|'),
     ...otherIgnorePatterns,
   ],
+  // The default leaves a core idle, which halves the speed on two.
+  maxWorkers: Math.min(availableParallelism(), 4),
   clearMocks: true,
   testTimeout: 120_000,
 };

@@ -14,7 +14,7 @@ import type {
 export const PICKUP: Location = { lat: 33.7112, lng: 73.0403, address: 'F-8 Markaz' };
 export const DROPOFF: Location = { lat: 33.6425, lng: 72.993, address: 'NUST, H-12' };
 
-/** Returns the ISO timestamp `offsetS` seconds from now. Call it inside a test, on its fake clock. */
+/** Returns the ISO timestamp `offsetS` seconds from now, on the fake clock. */
 export function buildTimestamp(offsetS = 0): string {
   return new Date(Date.now() + offsetS * 1000).toISOString();
 }

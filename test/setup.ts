@@ -18,6 +18,11 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 /** Noon on a Wednesday in Karachi. Every test starts at this time, on a fake clock. */
 const START_TIME = new Date('2027-01-06T12:00:00+05:00');
 
+// These apply outside the fake clock: to timestamps built at import, and to React's scheduler, which
+// would otherwise split its work according to the speed of the machine.
+jest.spyOn(Date, 'now').mockReturnValue(START_TIME.getTime());
+jest.spyOn(performance, 'now').mockReturnValue(0);
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
