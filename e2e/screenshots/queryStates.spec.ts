@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 
-import { openTab, pressButton } from '../support/application';
 import { searchDestination } from '../support/booking';
+import { openTab, pressButton } from '../support/controls';
 import { test as base, expect, TEST_LOGINS } from '../support/fixtures';
 import type { PreviewApp } from '../support/previewApp';
 

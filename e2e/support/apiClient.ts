@@ -27,7 +27,6 @@ export function createApiClient(baseURL: string, token: string) {
   }
 
   return {
-    baseURL,
     get: createMethod('GET'),
     post: createMethod('POST'),
     put: createMethod('PUT'),

@@ -44,9 +44,7 @@ export async function sendOffer(
 
 /** Shares a trip and returns the address of its live page. */
 export async function shareTrip(participant: ApiClient, trip: Schemas['Trip']) {
-  const { url } = await participant.post<Schemas['ShareLink']>(`/trips/${trip.id}/share`);
-  // The link has the port that the server was started with, which is 0.
-  return participant.baseURL + new URL(url).pathname;
+  return (await participant.post<Schemas['ShareLink']>(`/trips/${trip.id}/share`)).url;
 }
 
 /** Books a ride, matches it with `captain` and advances the trip to `status`. */

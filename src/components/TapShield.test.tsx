@@ -5,7 +5,8 @@ import { fakeApi } from '../../test/fakeApi';
 import { fakeSocket } from '../../test/fakeSocket';
 import { buildOffer, buildRequest, buildState } from '../../test/fixtures';
 import { renderApp } from '../../test/renderApp';
-import { pressButton, renderPassengerTrip } from '../../test/tripScenarios';
+import { renderPassengerTrip } from '../../test/tripScenarios';
+import { pressButton } from '../../test/userActions';
 
 function countShields() {
   return screen.queryAllByTestId('tapShield', { includeHiddenElements: true }).length;
@@ -16,7 +17,6 @@ function advancePastBlock() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   stubBookingApi();
 });
 

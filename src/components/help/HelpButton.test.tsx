@@ -4,7 +4,7 @@ import { buildSavedPlace, stubBookingApi } from '../../../test/booking';
 import { fakeApi } from '../../../test/fakeApi';
 import { buildRequest, buildState, buildUser } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/tripScenarios';
+import { pressButton } from '../../../test/userActions';
 
 const CASES: [name: string, options: Parameters<typeof renderApp>[0]][] = [
   ['role choice', { state: buildState({ user: buildUser({ activeRole: undefined }) }) }],

@@ -168,7 +168,6 @@ describe('without a stored ping for 60 s', () => {
 });
 
 it('shows requests within 5 s of the first ping after an interruption', async () => {
-  jest.useFakeTimers();
   await renderOnlineHome({ lastPingAt: buildTimestamp(-61) });
   await screen.findByText('You are not receiving requests');
   fakeApi.updateState(buildCaptainState({ online: true, lastPingAt: buildTimestamp() }));

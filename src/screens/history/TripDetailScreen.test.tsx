@@ -106,9 +106,9 @@ it('cannot rebook a trip whose addresses were erased', async () => {
 
 it('forgets the earlier pickup and note when she backs out of booking again', async () => {
   await renderTrip({ pickupNote: 'Gate 2' });
-  await userEvent.press(screen.getByRole('button', { name: 'Book again' }));
+  await pressButton('Book again');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(useBookingDraftStore.getState()).toMatchObject({ followsGps: true, pickupNote: '' });
 });

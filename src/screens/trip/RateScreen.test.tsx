@@ -129,7 +129,7 @@ it('closes no other screen when a rating is saved after she has left', async () 
   fakeApi.on('post', RATING, () => new Promise((resolve) => resolvers.push(resolve)));
   await renderApp({ route: ['TripDetail', { tripId: lastTrip.id }] });
   await pressButton('Rate this ride');
-  await chooseStars('3 stars');
+  await pressRadio('3 stars');
   await pressButton('Send rating');
   await pressButton('Back');
   await pressButton('Discard');
