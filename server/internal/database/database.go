@@ -37,6 +37,9 @@ func Open(settings config.Database, clock clockwork.Clock, log *slog.Logger) (*g
 	connection.RuntimeParams["idle_in_transaction_session_timeout"] = "30s"
 	// Compiling a query takes longer than running any of ours.
 	connection.RuntimeParams["jit"] = "off"
+	// Tables join in the written order, so write the most selective first.
+	// Searching the orders of a trip's view takes ten times as long as running it.
+	connection.RuntimeParams["join_collapse_limit"] = "1"
 
 	pool := stdlib.OpenDB(*connection, stdlib.OptionAfterConnect(registerUUIDEncoding))
 	pool.SetMaxOpenConns(settings.MaxConnections)
