@@ -19,6 +19,10 @@ export function pressCheckbox(name: Name) {
   return pressControl('checkbox', name);
 }
 
+export function pressTab(name: Name) {
+  return pressControl('tab', name);
+}
+
 /** Replaces the text of the field with this label. */
 export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);

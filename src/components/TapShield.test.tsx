@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { stubBookingApi } from '../../test/booking';
+import { advanceTime } from '../../test/clock';
 import { fakeApi } from '../../test/fakeApi';
 import { fakeSocket } from '../../test/fakeSocket';
 import { buildOffer, buildRequest, buildState } from '../../test/fixtures';
@@ -13,12 +14,10 @@ function countShields() {
 }
 
 function advancePastBlock() {
-  return act(() => jest.advanceTimersByTimeAsync(400));
+  return advanceTime(400);
 }
 
-beforeEach(() => {
-  stubBookingApi();
-});
+beforeEach(stubBookingApi);
 
 it('blocks taps for a moment after a screen opens', async () => {
   await renderApp();

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildApiError, fakeApi } from '../../../test/fakeApi';
 import { buildCaptainState } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, pressTab } from '../../../test/userActions';
 import { buildPerformance } from '../../../test/walletFixtures';
 import type { Schemas } from '../../api/types';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -95,10 +95,10 @@ it('opens her trips', async () => {
 
 it('shows a new rating when she returns to the tab', async () => {
   await renderPerformance({ ratingAvg: 5 });
-  await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+  await pressTab('Home');
   fakeApi.on('get', PERFORMANCE, buildPerformance({ ratingAvg: 4.5 }));
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Performance' }));
+  await pressTab('Performance');
 
   expect(await screen.findByLabelText('Rating: 4.5')).toBeOnTheScreen();
 });
