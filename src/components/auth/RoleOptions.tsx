@@ -38,7 +38,7 @@ export function RoleOptions({ value, onChange }: RoleOptionsProps) {
               tone={role === value ? 'action' : tone}
               size={isShortWindow ? 32 : 52}
             />
-            <Text variant="heading">{t(`auth.role.${role}`)}</Text>
+            <Text variant={isShortWindow ? 'cardTitle' : 'heading'}>{t(`auth.role.${role}`)}</Text>
           </View>
           <Text variant="secondary" color="textSecondary">
             {t(`auth.role.${role}Detail`)}

@@ -1,7 +1,7 @@
 export const account = {
   settings: 'Settings',
   language: 'Language',
-  savedPlaces: { title: 'Saved places', detail: 'Home, work and places you go often' },
+  savedPlaces: { title: 'Saved places', detail: 'Home, work and other places' },
   editName: { title: 'Edit name' },
   roles: {
     label: 'Use Saheli as',

@@ -13,7 +13,7 @@ export const auth = {
   code: {
     title: 'Enter your code',
     sent: 'We sent 6 digits by {{channel}} to {{phone}}.',
-    notSent: 'The code for {{phone}} has not been sent yet.',
+    notSent: 'No code has gone to {{phone}} yet.',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits.',
     submit: 'Confirm',
@@ -26,7 +26,7 @@ export const auth = {
     lockedTitle: 'Too many wrong codes',
     locked: 'Code entry is locked for 10 minutes.',
     unlockIn: 'Try again in {{countdown}}',
-    warning: 'Never tell anyone this code. Saheli will not ask you for it.',
+    warning: 'Never share this code. We will not ask for it.',
   },
   role: {
     title: 'Welcome to Saheli',

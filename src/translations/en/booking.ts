@@ -49,7 +49,7 @@ export const booking = {
     waitingCardTitle: 'Waiting for offers',
     waitingCardMessage: 'Captains near you can see your request. Their offers will appear here.',
     offline: 'You are offline. Offers will appear when you are back online.',
-    vehicleAndEta: '{{vehicle}} · {{eta}} away',
+    vehicleAndEta: '{{vehicle}}\n{{eta}} away',
     newCaptain: 'New',
     yourFare: 'Your fare',
     accept: 'Accept',
