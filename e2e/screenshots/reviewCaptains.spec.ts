@@ -53,6 +53,7 @@ test('flagged captain', async ({ openApp, openApi, t, capture }) => {
   await pressButton(page, t('review.suspend.label', { name: 'Hina Raza' }));
   await page.getByRole('textbox').fill('Several passengers reported unsafe driving.');
   await page.getByRole('button', { name: t('review.suspend.action'), exact: true }).click();
-  await page.getByText(t('review.reinstate.action')).hover();
+  await expect(page.getByRole('textbox')).toBeHidden();
+  await page.getByLabel(t('review.reinstate.label', { name: 'Hina Raza' })).hover();
   await capture(app, 'captains-suspended');
 });

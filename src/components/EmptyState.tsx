@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { colors, radius, spacing, type Tone } from '../themes';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
@@ -25,11 +26,13 @@ export function EmptyState({
   artwork,
   action,
 }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
+
   return (
     <View style={styles.container}>
-      <View style={styles.card}>
+      <View style={[styles.card, isShortWindow && styles.compactCard]}>
         {artwork && <View style={styles.artwork}>{artwork}</View>}
-        {icon && <IconTile icon={icon} tone={tone} size={72} round />}
+        {icon && <IconTile icon={icon} tone={tone} size={isShortWindow ? 52 : 72} round />}
         <View style={styles.texts}>
           <Text role="heading" variant="sheetTitle" centered>
             {title}
@@ -57,6 +60,7 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.card,
   },
+  compactCard: { gap: spacing.md, paddingVertical: spacing.screen },
   artwork: {
     width: 168,
     height: 120,

@@ -32,12 +32,12 @@ export function CaptainCard({ trip: { captain, code, status } }: { trip: Trip })
               <Icon icon={BadgeCheck} size={17} color="action" />
             </View>
           </Row>
-          <Row gap={6} wrap style={styles.details}>
+          <View style={styles.details}>
             {captain.ratingAvg !== undefined && <AverageRating value={captain.ratingAvg} />}
             <Text variant="secondary" color="textSecondary" style={styles.shrink}>
               {t('trip.vehicle', captain.vehicle)}
             </Text>
-          </Row>
+          </View>
         </View>
         <Plate plate={captain.vehicle.plate} />
       </Row>
@@ -54,6 +54,6 @@ export function CaptainCard({ trip: { captain, code, status } }: { trip: Trip })
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
-  details: { rowGap: 0 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   shrink: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 export const help = {
   title: 'Help',
-  emergency: { title: 'In danger right now?', detail: 'Police answer on 15', call: 'Call 15' },
+  emergency: { title: 'In danger now?', detail: 'Police answer on 15', call: 'Call 15' },
   callHelpline: 'Call helpline',
   helplineDetail: 'Open day and night',
   messageUs: 'Message us',

@@ -15,7 +15,7 @@ export const reviewCaptains = {
   },
   recentRating: '{{rating}} in 14 days',
   noRatings: 'No ratings yet',
-  ratings: { recent: 'Last 14 days', overall: 'All time', count: 'Ratings' },
+  ratings: { recent: '14 days', overall: 'All time', count: 'Ratings' },
   flaggedMessage: 'Flagged: her rating over the last 14 days is below 3.5.',
   oddCnic: {
     title: 'This CNIC ends in an odd digit',

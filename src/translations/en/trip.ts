@@ -53,7 +53,7 @@ export const trip = {
       arrived: 'Pickup: {{place}}',
       on_trip: 'Drop-off: {{place}}',
     },
-    collect: 'Collect {{amount}} in cash',
+    collect: 'Collect {{amount}} cash',
     codeTitle: 'Trip code',
     codeHint: 'Tell her when she asks',
     pickupNote: 'Pickup note: {{note}}',
