@@ -171,13 +171,16 @@ func TestLateCallbackCreditsFailedTopup(t *testing.T) {
 	env := newProviderEnv(t)
 	topup := env.startTopup(t, apigen.WalletProviderJazzcash)
 	env.reconcileAfter(t, 5*time.Minute)
-	require.Equal(t, apigen.TransactionStatusFailed, env.captain.getTransaction(t, topup.ID).Status)
+	require.Equal(t, apigen.TransactionStatusFailed, env.captain.waitForTopupOutcome(t, topup.ID).Status)
 
 	env.server.SetResponse(providerserver.JazzCashInquiry, jazzCashPaidResponse)
 	require.NoError(t, env.sendJazzCashCallback(t, topup, providerserver.JazzCashSalt))
-	env.reconcileAfter(t, 0)
 
-	require.Equal(t, 2500, env.captain.getBalance(t))
+	// A run skips the top-up while the timed-out charge holds its lock.
+	waitUntil(t, "the top-up is credited", func() bool {
+		env.reconcileAfter(t, 0)
+		return env.captain.getBalance(t) == 2500
+	})
 }
 
 func TestChargeTimeoutLeadsToInquiryAndNoRetry(t *testing.T) {
