@@ -68,10 +68,9 @@ export function VehicleOptions({ fares, value, onChange }: VehicleOptionsProps) 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
   option: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
-  compactOptions: { flexDirection: 'row' },
+  compactOptions: { flexDirection: 'row', flexWrap: 'wrap' },
   compactOption: {
-    flex: 1,
-    flexWrap: 'wrap',
+    flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,

@@ -159,14 +159,14 @@ describe('no-show', () => {
     await renderCaptainTrip({ status: 'arrived', arrivedAt: buildTimestamp(-60) });
 
     expect(await screen.findByText('4:00')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'She did not come' })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Report it' })).not.toBeOnTheScreen();
   });
 
   it('is available after 5 minutes, with its reason selected', async () => {
     await renderCaptainTrip({ status: 'arrived', arrivedAt: buildTimestamp(-298) });
     await advanceTime(3000);
 
-    await pressButton('She did not come');
+    await pressButton('Report it');
 
     expect(await screen.findByRole('radio', { name: 'The passenger did not come' })).toBeChecked();
   });

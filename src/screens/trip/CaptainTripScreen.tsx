@@ -100,7 +100,7 @@ export function CaptainTripScreen({ trip }: { trip: ActiveTrip }) {
       trip={trip}
       header={header}
       footer={footer}
-      maxHeightRatio={trip.status === 'arrived' ? 0.63 : 0.57}
+      maxHeightRatio={trip.status === 'arrived' ? 0.6 : 0.57}
     >
       <TripHeader
         trip={trip}

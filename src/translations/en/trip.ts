@@ -101,8 +101,8 @@ export const trip = {
   },
   noShow: {
     waiting: 'Time left to wait for her',
-    available: 'You can cancel without a penalty.',
-    action: 'She did not come',
+    available: 'Not here? It will not count against you.',
+    action: 'Report it',
   },
   sync: {
     offline: 'You are offline. We will send updates later.',
@@ -135,7 +135,7 @@ export const trip = {
       passenger:
         'Cancelling is free. We keep a note of it after the first 2 minutes, unless it is for safety.',
       captain:
-        'Three cancellations in a day keep you offline for 30 minutes. It does not count if it is for safety or she did not come.',
+        'Three cancellations in a day keep you offline for 30 minutes. A safety reason or a passenger who did not come does not count.',
     },
     onTrip: {
       title: 'End this trip early?',

@@ -104,8 +104,8 @@ export const trip: typeof english = {
   },
   noShow: {
     waiting: 'انتظار کا باقی وقت',
-    available: 'اب منسوخی شمار نہیں ہوگی۔',
-    action: 'مسافر نہیں آئیں',
+    available: 'مسافر نہیں آئیں؟ یہ آپ کے خلاف شمار نہیں ہوگا۔',
+    action: 'اطلاع دیں',
   },
   sync: {
     offline: 'آپ آف لائن ہیں۔ اطلاع بعد میں جائے گی۔',
