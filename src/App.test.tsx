@@ -34,14 +34,14 @@ describe('session', () => {
   });
 
   it('signs in when secure storage throws on write', async () => {
-    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
     const adapters = await renderApp({ state: null });
     adapters.secureStorage.setItem.mockRejectedValue(new Error('keystore unavailable'));
 
     await act(async () => startSession({ token: SESSION_TOKEN, user: buildUser() }));
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
-    warn.mockRestore();
+    expect(console.warn).toHaveBeenCalledWith(new Error('keystore unavailable'));
+    jest.mocked(console.warn).mockClear();
   });
 
   it('signs out and erases the trip when the server refuses the token', async () => {

@@ -31,3 +31,14 @@ beforeEach(async () => {
   useSettingsStore.setState({ language: 'en' });
   await AsyncStorage.clear();
 });
+
+// A warning or an error fails the test. A test that expects one clears the mock after it.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
+});

@@ -43,7 +43,7 @@ describe('getErrorMessage', () => {
       input: buildApiError('CODE_INCORRECT', { remainingAttempts: 2 }),
       expected: 'That code is not right. 2 tries left.',
     },
-  ])('words $input.code with its figures', ({ input, expected }) => {
+  ])('formats $input.code with its values', ({ input, expected }) => {
     expect(getErrorMessage(input)).toBe(expected);
   });
 

@@ -6,7 +6,6 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { Text } from './Text';
 
 it('mounts its children again on retry', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
   const Child = jest.fn((): React.ReactElement => {
     throw new Error('render failed');
   });
@@ -15,6 +14,8 @@ it('mounts its children again on retry', async () => {
       <Child />
     </ErrorBoundary>,
   );
+  // React logs the error that the boundary has caught.
+  jest.mocked(console.error).mockClear();
   Child.mockReturnValue(<Text>Recovered</Text>);
 
   await pressButton('Try again');

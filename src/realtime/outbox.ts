@@ -32,7 +32,7 @@ function updateItems(update: (items: OutboxItem[]) => OutboxItem[]) {
 function markRefused(id: string, error: unknown) {
   const errorCode = error instanceof ApiError ? error.code : 'INTERNAL';
   updateItems((items) => items.map((item) => (item.id === id ? { ...item, errorCode } : item)));
-  // A refusal usually means that the trip has changed without this phone hearing of it.
+  // A refusal usually means that the trip has changed and its event was lost.
   void refreshState();
 }
 

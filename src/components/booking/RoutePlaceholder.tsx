@@ -8,7 +8,7 @@ import { radius } from '../../themes';
 import { Banner } from '../Banner';
 import { Skeleton } from '../Skeleton';
 
-/** Stands in for the fares while they load, or explains why there are none. */
+/** Shows a skeleton while the fares load, or explains why there are none. */
 export function RoutePlaceholder({ query }: { query: ReturnType<typeof useRouteQuery> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -7,7 +7,7 @@ import { interpolateHeading, interpolatePoint } from '../../utils/geo';
 type Pose = Coordinates & { heading: number };
 
 export const GLIDE_DURATION_MS = 1_200;
-/** 25 frames a second looks smooth at this speed and spares a slow phone. */
+/** 25 frames a second looks smooth at this speed and limits renders on a slow phone. */
 const FRAME_INTERVAL_MS = 40;
 const FRAME_COUNT = GLIDE_DURATION_MS / FRAME_INTERVAL_MS;
 

@@ -149,7 +149,7 @@ describe('a request card', () => {
 });
 
 describe('without a stored ping for 60 s', () => {
-  it('blames the GPS when fixes are inaccurate', async () => {
+  it('names the GPS as the cause when fixes are inaccurate', async () => {
     const { location } = await renderOnlineHome({ lastPingAt: buildTimestamp(-61) });
     await waitFor(() => expect(location.startTracking).toHaveBeenCalled());
 
@@ -158,7 +158,7 @@ describe('without a stored ping for 60 s', () => {
     expect(screen.getByText(/GPS signal is too weak/)).toBeOnTheScreen();
   });
 
-  it('blames the network when the phone has none', async () => {
+  it('names the network as the cause when the phone has none', async () => {
     const { network } = await renderOnlineHome({ lastPingAt: buildTimestamp(-61) });
 
     act(() => network.setConnected(false));

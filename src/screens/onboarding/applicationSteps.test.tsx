@@ -152,10 +152,9 @@ describe('validation', () => {
 });
 
 describe('draft', () => {
-  it('survives a restart without the CNIC in AsyncStorage', async () => {
+  it('survives a restart', async () => {
     const adapters = await openProfileStep();
     await fillFields(PROFILE);
-    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 
     await restartApp(adapters);
     await act(async () => navigationRef.navigate('Onboarding'));
@@ -163,7 +162,16 @@ describe('draft', () => {
 
     expect(screen.getByLabelText('CNIC number')).toHaveDisplayValue('35202-1234567-8');
     expect(screen.getByLabelText('Date of birth')).toHaveDisplayValue('14/8/1993');
-    expect(JSON.stringify(stored)).not.toContain('1234567');
+  });
+
+  it('keeps the CNIC out of AsyncStorage', async () => {
+    await openProfileStep();
+
+    await fillFields(PROFILE);
+
+    const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    expect(stored).toContain(PROFILE['Date of birth']);
+    expect(stored).not.toContain(PROFILE['CNIC number']);
   });
 
   it('recovers the selfie after a restart during camera use', async () => {

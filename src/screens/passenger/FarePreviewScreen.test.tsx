@@ -136,7 +136,7 @@ it('retries a failed booking with the same id', async () => {
   expect(second).toEqual(first);
 });
 
-it('books afresh when a retry finds that the first attempt has expired', async () => {
+it('books with a new id when a retry finds that the first attempt has expired', async () => {
   fakeApi.on('post', '/requests', ({ body }) => {
     stubBookingApi();
     return buildRequest({ ...body, status: 'expired' });

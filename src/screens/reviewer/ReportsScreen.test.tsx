@@ -40,7 +40,7 @@ function getLastQuery() {
   return fakeApi.getRequests('get', '/review/reports').at(-1)?.query;
 }
 
-it('shows a new SOS as urgent with her whereabouts, and announces it', async () => {
+it('shows a new SOS as urgent with her position, and announces it', async () => {
   const { device } = await renderQueue();
 
   reports.unshift(buildSosReport());
@@ -124,7 +124,7 @@ it('searches every status, and says what can be searched when nothing matches', 
   expect(getLastQuery()).toEqual({ query: 'abc 482' });
 });
 
-it('words the reason of a safety cancellation', async () => {
+it('shows the reason of a safety cancellation', async () => {
   reports = [buildReviewReport({ source: 'safety_cancellation', cancelReason: 'man_present' })];
 
   await renderQueue();

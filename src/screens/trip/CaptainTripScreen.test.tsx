@@ -63,7 +63,7 @@ it('says that the passenger cannot see her when location is denied', async () =>
 });
 
 describe('directions', () => {
-  it('words the next step', async () => {
+  it('describes the next step', async () => {
     fakeApi.on('get', '/trips/{id}/route', {
       distanceM: 2400,
       durationS: 300,
