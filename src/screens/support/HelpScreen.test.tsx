@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '../../../test/fakeApi';
-import { buildCaptainState, buildConfig, buildReport, buildState } from '../../../test/fixtures';
+import {
+  buildCaptainState,
+  buildConfig,
+  buildReport,
+  buildState,
+  buildUser,
+} from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 
@@ -66,4 +72,13 @@ it('shows questions but no reports while signed out', async () => {
 
   expect(screen.getByRole('button', { name: 'I did not get my code' })).toBeOnTheScreen();
   expect(screen.queryByText('My reports')).not.toBeOnTheScreen();
+});
+
+it('offers no report before role choice', async () => {
+  const state = buildState({ user: buildUser({ name: '', activeRole: undefined }) });
+
+  await renderApp({ state, route: ['HelpCenter'] });
+
+  expect(screen.getByText('Call helpline')).toBeOnTheScreen();
+  expect(screen.queryByText('Report a problem')).not.toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { ReportLinks } from '../../components/help/ReportLinks';
 import { ProfileButton } from '../../components/ProfileButton';
 import { Screen } from '../../components/Screen';
 import { TabScreen } from '../../components/TabScreen';
-import { useIsSignedIn } from '../../store/sessionStore';
+import { useServerState } from '../../store/serverStateStore';
 
 export function HelpScreen() {
   const { t } = useTranslation();
@@ -31,13 +31,16 @@ export function HelpCenterScreen() {
 }
 
 function HelpContent() {
-  const isSignedIn = useIsSignedIn();
+  // Before role choice, a report would reach the reviewers without a name.
+  const canReport = useServerState(
+    ({ user }) => user.activeRole !== undefined || user.suspensionReason !== undefined,
+  );
 
   return (
     <>
       <EmergencyCard />
       <ContactCards />
-      {isSignedIn && <ReportLinks />}
+      {canReport && <ReportLinks />}
       <CommonQuestions />
     </>
   );
