@@ -15,7 +15,8 @@ const LAYER_ZONES = [
   { target: ['src/components', 'src/hooks'], from: 'src/screens' },
   { target: ['src/api', 'src/realtime', 'src/store', ...BASE_DIRECTORIES], from: UI_DIRECTORIES },
   { target: BASE_DIRECTORIES, from: ['src/realtime', 'src/store'] },
-  { target: BASE_DIRECTORIES, from: 'src/api', except: ['./types.ts'] },
+  // The exceptions are for their types.
+  { target: BASE_DIRECTORIES, from: 'src/api', except: ['./types.ts', './ApiError.ts'] },
 ];
 
 module.exports = defineConfig([

@@ -23,7 +23,7 @@ it.each([
   { input: /Captain/, expected: 'captain', nextScreenText: 'Drive with Saheli' },
 ])('registers her as a $expected', async ({ input, expected, nextScreenText }) => {
   fakeApi.on('patch', '/me', ({ body }) => {
-    fakeApi.updateState({ user: buildUser({ ...body, roles: [body.activeRole] }) });
+    fakeApi.updateState({ user: buildUser({ ...body, roles: [body.activeRole!] }) });
     return fakeApi.state.user;
   });
   await renderRoleChoice();

@@ -198,8 +198,8 @@ describe('people', () => {
     await screen.findByRole('button', { name: 'Save adjustment', disabled: false });
     fakeApi.on('post', path, ({ body }) => ({
       ...body,
-      type: 'adjustment',
-      status: 'success',
+      type: 'adjustment' as const,
+      status: 'success' as const,
       createdAt: buildTimestamp(),
     }));
 
