@@ -25,8 +25,22 @@ import { buildPerformance, buildTopup, ENDED_BONUS } from '../test/walletFixture
 type Element = typeof screen.root;
 type LaunchOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
-type ScreenCase = LaunchOptions & {
+const STATE_BUILDERS = {
+  signedOut: () => null,
+  newUser: () => buildState({ user: buildUser({ activeRole: undefined }) }),
+  suspended: () => buildState({ user: buildUser({ suspensionReason: 'Unpaid fares' }) }),
+  passenger: buildState,
+  offered: () => buildState({ request: buildRequest(), offers: [buildOffer()] }),
+  onTrip: () => buildState({ trip: buildTrip() }),
+  captain: buildCaptainState,
+  onlineCaptain: () => buildCaptainState({ online: true, lastPingAt: buildTimestamp() }),
+  drivingCaptain: () => buildCaptainState({ online: true }, { trip: buildTrip() }),
+  reviewer: buildReviewerState,
+};
+
+type ScreenCase = Pick<LaunchOptions, 'tab' | 'route'> & {
   name: string;
+  state?: keyof typeof STATE_BUILDERS;
   /** The buttons that lead from the launch screen to this one. */
   buttons?: (string | RegExp)[];
   /** A text that appears once the screen has loaded. */
@@ -36,54 +50,78 @@ type ScreenCase = LaunchOptions & {
 const CONTROL_ROLES = /^(button|checkbox|link|radio|switch|tab)$/;
 const NON_BLANK = /\S/;
 
-const captain = buildCaptainState();
-const reviewer = buildReviewerState();
 const tripId = 'trip-2';
-const onTrip = buildState({ trip: buildTrip() });
 
-// prettier-ignore
 const SCREENS: ScreenCase[] = [
-  { name: 'sign-in', state: null, loadedText: 'Send code' },
-  { name: 'role choice', state: buildState({ user: buildUser({ activeRole: undefined }) }), loadedText: 'Welcome to Saheli' },
-  { name: 'suspension', state: buildState({ user: buildUser({ suspensionReason: 'Unpaid fares' }) }), loadedText: 'Unpaid fares' },
+  { name: 'sign-in', state: 'signedOut', loadedText: 'Send code' },
+  { name: 'role choice', state: 'newUser', loadedText: 'Welcome to Saheli' },
+  { name: 'suspension', state: 'suspended', loadedText: 'Unpaid fares' },
 
   { name: 'passenger home', loadedText: 'Campus' },
   { name: 'place search', buttons: ['Where to?'], loadedText: 'Choose on the map' },
   { name: 'map pin', route: ['MapPin', { target: 'dropoff' }], loadedText: 'Confirm drop-off' },
   { name: 'fare preview', buttons: [/Campus/], loadedText: /^Book for/ },
-  { name: 'saved place form', route: ['SavedPlaceForm', { place: buildSavedPlace(), isNew: false }], loadedText: 'Remove place' },
-  { name: 'offers', state: buildState({ request: buildRequest(), offers: [buildOffer({ expiresAt: buildTimestamp(3600) })] }), loadedText: 'Decline' },
-  { name: 'passenger trip', state: onTrip, loadedText: 'Share trip' },
-  { name: 'chat', state: onTrip, buttons: ['Chat'], loadedText: buildMessage().body },
-  { name: 'SOS', state: onTrip, buttons: ['SOS'], loadedText: 'Alert Saheli' },
-  { name: 'cancellation', state: onTrip, buttons: ['Cancel ride'], loadedText: 'My plans changed' },
+  {
+    name: 'saved place form',
+    route: ['SavedPlaceForm', { place: buildSavedPlace(), isNew: false }],
+    loadedText: 'Remove place',
+  },
+  { name: 'offers', state: 'offered', loadedText: 'Decline' },
+  { name: 'passenger trip', state: 'onTrip', loadedText: 'Share trip' },
+  { name: 'chat', state: 'onTrip', buttons: ['Chat'], loadedText: buildMessage().body },
+  { name: 'SOS', state: 'onTrip', buttons: ['SOS'], loadedText: 'Alert Saheli' },
+  {
+    name: 'cancellation',
+    state: 'onTrip',
+    buttons: ['Cancel ride'],
+    loadedText: 'My plans changed',
+  },
   { name: 'rating', route: ['Rate', { tripId }], loadedText: 'Send rating' },
   { name: 'ride history', tab: 'MyRides', loadedText: 'Completed' },
   { name: 'trip detail', route: ['TripDetail', { tripId }], loadedText: 'Book again' },
   { name: 'help', tab: 'Help', loadedText: /R-1048/ },
   { name: 'report form', route: ['ReportForm'], loadedText: 'Send report' },
   { name: 'report list', route: ['MyReports'], loadedText: /R-1048/ },
-  { name: 'report thread', route: ['ReportThread', { reportId: 'report-1' }], loadedText: /R-1048/ },
+  {
+    name: 'report thread',
+    route: ['ReportThread', { reportId: 'report-1' }],
+    loadedText: /R-1048/,
+  },
   { name: 'passenger profile', tab: 'Profile', loadedText: 'Sign out' },
 
   { name: 'application profile', route: ['ApplicationProfile'], loadedText: 'CNIC number' },
   { name: 'application vehicle', route: ['ApplicationVehicle'], loadedText: 'Number plate' },
   { name: 'application selfie', route: ['ApplicationSelfie'], loadedText: 'Take selfie' },
-  { name: 'application status', state: captain, route: ['Onboarding'], loadedText: 'You are approved' },
-  { name: 'offline captain home', state: captain, loadedText: 'Go online' },
-  { name: 'request cards', state: buildCaptainState({ online: true, lastPingAt: buildTimestamp(3600) }), loadedText: /^Accept Rs/ },
-  { name: 'captain trip', state: buildCaptainState({ online: true }, { trip: buildTrip() }), loadedText: 'I have arrived' },
-  { name: 'wallet', state: captain, tab: 'Wallet', loadedText: 'JazzCash top-up' },
-  { name: 'top-up form', state: captain, route: ['Topup'], loadedText: 'Last 6 digits of CNIC' },
-  { name: 'performance', state: captain, tab: 'Performance', loadedText: /^5 trips/ },
-  { name: 'captain profile', state: captain, tab: 'Profile', loadedText: 'My trips' },
+  {
+    name: 'application status',
+    state: 'captain',
+    route: ['Onboarding'],
+    loadedText: 'You are approved',
+  },
+  { name: 'offline captain home', state: 'captain', loadedText: 'Go online' },
+  { name: 'request cards', state: 'onlineCaptain', loadedText: /^Accept Rs/ },
+  { name: 'captain trip', state: 'drivingCaptain', loadedText: 'I have arrived' },
+  { name: 'wallet', state: 'captain', tab: 'Wallet', loadedText: 'JazzCash top-up' },
+  { name: 'top-up form', state: 'captain', route: ['Topup'], loadedText: 'Last 6 digits of CNIC' },
+  { name: 'performance', state: 'captain', tab: 'Performance', loadedText: /^5 trips/ },
+  { name: 'captain profile', state: 'captain', tab: 'Profile', loadedText: 'My trips' },
 
-  { name: 'report queue', state: reviewer, loadedText: 'Call her' },
-  { name: 'review case', state: reviewer, route: ['ReviewCase', { reportId: 'report-1' }], loadedText: 'People' },
-  { name: 'captain queue', state: reviewer, tab: 'Captains', loadedText: 'Sana Malik' },
-  { name: 'captain review', state: reviewer, route: ['ReviewCaptain', { captainId: 'captain-1' }], loadedText: 'Approve' },
-  { name: 'bonus list', state: reviewer, tab: 'Bonuses', loadedText: 'Eid bonus' },
-  { name: 'bonus form', state: reviewer, route: ['BonusForm'], loadedText: 'Save bonus' },
+  { name: 'report queue', state: 'reviewer', loadedText: 'Call her' },
+  {
+    name: 'review case',
+    state: 'reviewer',
+    route: ['ReviewCase', { reportId: 'report-1' }],
+    loadedText: 'People',
+  },
+  { name: 'captain queue', state: 'reviewer', tab: 'Captains', loadedText: 'Sana Malik' },
+  {
+    name: 'captain review',
+    state: 'reviewer',
+    route: ['ReviewCaptain', { captainId: 'captain-1' }],
+    loadedText: 'Approve',
+  },
+  { name: 'bonus list', state: 'reviewer', tab: 'Bonuses', loadedText: 'Eid bonus' },
+  { name: 'bonus form', state: 'reviewer', route: ['BonusForm'], loadedText: 'Save bonus' },
 ];
 
 function stubApi() {
@@ -146,9 +184,9 @@ function describeElement(element: Element): string {
 
 it.each(SCREENS)(
   'gives each control of the $name screen a role and a name',
-  async ({ buttons = [], loadedText, ...launchOptions }) => {
+  async ({ state = 'passenger', tab, route, buttons = [], loadedText }) => {
     stubApi();
-    await renderApp(launchOptions);
+    await renderApp({ state: STATE_BUILDERS[state](), tab, route });
     for (const button of buttons) {
       await pressButton(button);
     }

@@ -37,4 +37,8 @@ test('reviewer profile', async ({ openApp, t, capture }) => {
   await openTab(app.page, t('shell.tabs.Profile'));
   await expect(app.page.getByRole('radio', { name: t('account.roles.reviewer') })).toBeChecked();
   await capture(app, 'account-reviewer');
+
+  await pressButton(app.page, t('shell.signOut.action'));
+  await expect(app.page.getByText(t('shell.signOut.title'))).toBeVisible();
+  await capture(app, 'account-sign-out');
 });

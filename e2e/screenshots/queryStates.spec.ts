@@ -107,6 +107,11 @@ test('screens of a captain', async ({ openApp, captureStates, t }) => {
   const { page } = app;
 
   await captureStates(app, {
+    name: 'captain-requests',
+    url: /\/captain\/requests$/,
+    open: () => pressButton(page, t('captain.ready.action')),
+  });
+  await captureStates(app, {
     name: 'wallet',
     url: /\/wallet\/transactions$/,
     open: () => openTab(page, t('shell.tabs.Wallet')),

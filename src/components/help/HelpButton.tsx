@@ -1,4 +1,4 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -11,7 +11,7 @@ export function HelpButton({ floating }: { floating?: boolean }) {
 
   return (
     <IconButton
-      icon={LifeBuoy}
+      icon={CircleQuestionMark}
       label={t('help.title')}
       variant={floating ? 'floating' : 'outlined'}
       onPress={() => navigation.navigate('HelpCenter')}

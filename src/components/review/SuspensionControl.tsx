@@ -10,6 +10,8 @@ import { ReasonDialog } from './ReasonDialog';
 
 type SuspensionAction = 'suspend' | 'reinstate';
 
+const ACTION_ICONS = { suspend: Ban, reinstate: UserRoundCheck };
+
 type SuspensionControlProps = {
   userId: string;
   name: string;
@@ -31,11 +33,15 @@ export function SuspensionControl({
 }: SuspensionControlProps) {
   const { t } = useTranslation();
   const availableAction = suspensionReason === undefined ? 'suspend' : 'reinstate';
-  // The dialog keeps the action that opened it, even if another reviewer changes the account.
-  const [openAction, setOpenAction] = useState<SuspensionAction>();
-  const action = openAction ?? availableAction;
+  // The dialog keeps the action that opened it while the account changes and while it fades out.
+  const [action, setAction] = useState<SuspensionAction>(availableAction);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const mutation = useSuspensionMutation(userId, action);
-  const icon = action === 'suspend' ? Ban : UserRoundCheck;
+
+  function openDialog() {
+    setAction(availableAction);
+    setIsDialogOpen(true);
+  }
 
   async function submitAction(reason: string) {
     await mutation.mutateAsync({ reason, reportId });
@@ -53,22 +59,22 @@ export function SuspensionControl({
         />
       )}
       <Button
-        variant={action === 'suspend' ? 'dangerText' : 'text'}
+        variant={availableAction === 'suspend' ? 'dangerText' : 'text'}
         compact
-        icon={icon}
-        label={t(`review.${action}.action`)}
-        accessibilityLabel={t(`review.${action}.label`, { name })}
-        onPress={() => setOpenAction(availableAction)}
+        icon={ACTION_ICONS[availableAction]}
+        label={t(`review.${availableAction}.action`)}
+        accessibilityLabel={t(`review.${availableAction}.label`, { name })}
+        onPress={openDialog}
       />
       <ReasonDialog
-        visible={!!openAction}
-        icon={icon}
+        visible={isDialogOpen}
+        icon={ACTION_ICONS[action]}
         destructive={action === 'suspend'}
         title={t(`review.${action}.title`, { name })}
         message={t(`review.${action}.message`)}
         confirmLabel={t(`review.${action}.action`)}
         onSubmit={submitAction}
-        onClose={() => setOpenAction(undefined)}
+        onClose={() => setIsDialogOpen(false)}
       />
     </>
   );
