@@ -1,5 +1,7 @@
+import { SESSION_TOKEN_KEY } from '../dev/testLogins';
 import { expect, TEST_LOGINS } from './support/fixtures';
 import { createRequest, sendOffer } from './support/rides';
+import { getCodeInput, requestCode } from './support/signIn';
 import { test } from './support/trips';
 
 const HOUR_MS = 3_600_000;
@@ -53,4 +55,33 @@ test('a trip continues with corrupt storage, no GPS fix and no map', async ({
   }
   const status = await server.queryDatabase(`SELECT status FROM trips WHERE id = '${trip.id}'`);
   expect(status).toBe('arrived');
+});
+
+test('a passenger whose secure storage throws returns to her trip after signing in', async ({
+  openTrip,
+  server,
+  t,
+}) => {
+  const { trip, passenger, captain } = await openTrip({ isMapAvailable: false });
+  await passenger.page.addInitScript((failingKey) => {
+    const readItem = Storage.prototype.getItem;
+    Storage.prototype.getItem = function (key) {
+      if (key === failingKey) {
+        throw new Error('keystore is unavailable');
+      }
+      return readItem.call(this, key);
+    };
+  }, SESSION_TOKEN_KEY);
+  await passenger.restart();
+
+  await requestCode(passenger.page, t, TEST_LOGINS.passenger);
+  const codeInput = getCodeInput(passenger.page, t);
+  await expect(codeInput).toBeFocused();
+  await codeInput.fill(await server.getSignInCode(TEST_LOGINS.passenger));
+
+  for (const { page } of [passenger, captain]) {
+    await expect(page.getByText(String(trip.code), { exact: true })).toBeVisible();
+  }
+  const status = await server.queryDatabase(`SELECT status FROM trips WHERE id = '${trip.id}'`);
+  expect(status).toBe('heading');
 });
