@@ -21,7 +21,10 @@ export function StageSyncBanner({ trip }: { trip: Trip }) {
   const isRecent = useIsBefore(
     pendingItem && Date.parse(pendingItem.queuedAt) + PENDING_NOTICE_DELAY_MS,
   );
-  const refusedItem = items.find(({ errorCode, input }) => errorCode && (trip.status === 'cancelled' || isLaterStatus(input.status, trip.status)));
+  const refusedItem = items.find(
+    ({ errorCode, input }) =>
+      errorCode && (trip.status === 'cancelled' || isLaterStatus(input.status, trip.status)),
+  );
 
   if (refusedItem?.errorCode) {
     const { input, errorCode } = refusedItem;
