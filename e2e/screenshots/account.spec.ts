@@ -15,6 +15,10 @@ test('passenger profile', async ({ openApp, t, capture }) => {
   await pressButton(page, t('account.editName.title'));
   await capture(app, 'account-edit-name');
   await page.getByRole('textbox').fill('Syeda Umm-e-Kulsoom Fatima Bukhari Naqvi');
+  await pressButton(page, t('common.back'));
+  await expect(page.getByText(t('common.discard.title'))).toBeVisible();
+  await capture(app, 'account-discard-changes');
+  await pressButton(page, t('common.discard.cancel'));
   await pressButton(page, t('common.save'));
   await expect(page.getByText(t('account.driving.apply'))).toBeVisible();
   await app.setDevice({ isConnected: false });

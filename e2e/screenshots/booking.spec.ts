@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { randomUUID } from 'node:crypto';
 
 import type { ApiClient } from '../support/apiClient';
@@ -58,7 +60,14 @@ test('fare preview', async ({ openApp, openApi, capture, t }) => {
   const { page } = app;
   await expect(page.getByText(/F-8|ایف/).first()).toBeVisible();
 
+  const heldRoute = new Promise<Route>((resolve) => {
+    void page.route(/\/routes$/, resolve, { times: 1 });
+  });
   await page.getByRole('button', { name: 'Campus' }).click();
+  const route = await heldRoute;
+  await capture(app, 'booking-fare-loading');
+
+  await route.continue();
   await expect(page.getByRole('radiogroup')).toBeVisible();
   await capture(app, 'booking-fare');
 

@@ -1,5 +1,7 @@
+import { openTab } from '../support/controls';
 import { expect, test, TEST_LOGINS } from '../support/fixtures';
 import { CAPTAIN_POSITION, createRequest, createTrip } from '../support/rides';
+import { NEW_PHONE } from '../support/signIn';
 
 const captainPhone = { phone: TEST_LOGINS.captain, position: CAPTAIN_POSITION };
 
@@ -70,4 +72,25 @@ test('captain home during the cancellation lock', async ({ openApp, openApi, cap
 
   await expect(app.page.getByText(t('captain.blockers.locked.title'))).toBeVisible();
   await capture(app, 'captain-blocked-locked');
+});
+
+test('the prompt to top up', async ({ openApp, capture, t }) => {
+  const app = await openApp(BLOCKED_CAPTAINS.lowBalance);
+  await expect(app.page.getByText(t('captain.blockers.lowBalance.title'))).toBeVisible();
+  await app.page.getByRole('switch').click();
+
+  await expect(app.page.getByText(t('captain.topupPrompt.title'))).toBeVisible();
+  await capture(app, 'captain-topup-prompt');
+});
+
+test('captain tabs before she applies', async ({ openApp, openApi, capture, t }) => {
+  const user = await openApi(NEW_PHONE);
+  await user.patch('/me', { name: 'Sadia Noor', genderDeclared: 'female', activeRole: 'captain' });
+  const app = await openApp({ phone: NEW_PHONE });
+  await expect(app.page.getByText(t('captain.blockers.noApplication.title'))).toBeVisible();
+  await capture(app, 'captain-blocked-noApplication');
+
+  await openTab(app.page, t('shell.tabs.Wallet'));
+  await expect(app.page.getByText(t('wallet.noApplication.title'))).toBeVisible();
+  await capture(app, 'wallet-apply-first');
 });
